@@ -1,0 +1,50 @@
+"""Assembly of the FastAPI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from hoistwise.config import Settings
+from hoistwise.database import create_session_factory
+from hoistwise.exception_handlers import add_exception_handlers
+from hoistwise.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from hoistwise.modules.auth.router import router as auth_router
+from hoistwise.modules.billing.verifiers import StoreVerifiers
+from hoistwise.modules.health.router import router as health_router
+from hoistwise.schemas import ErrorResponse
+
+ROUTERS = (health_router, auth_router)
+
+
+@asynccontextmanager
+async def manage_connection_pool(app: FastAPI) -> AsyncIterator[None]:
+    async with create_session_factory(app.state.settings) as session_factory:
+        app.state.session_factory = session_factory
+        yield
+
+
+def create_unconfigured_app() -> FastAPI:
+    """Create the routes without settings, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Hoistwise API",
+        version="1.0.0",
+        lifespan=manage_connection_pool,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        openapi_url=None,
+    )
+    add_exception_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, purchase_verifiers: StoreVerifiers) -> FastAPI:
+    app = create_unconfigured_app()
+    app.state.settings = settings
+    app.state.store_verifiers = purchase_verifiers
+    return app

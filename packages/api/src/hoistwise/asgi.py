@@ -1,0 +1,8 @@
+"""Production entry point: `uvicorn hoistwise.asgi:app`."""
+
+from hoistwise.application import create_app
+from hoistwise.config import Settings
+from hoistwise.logs import configure_logging
+
+configure_logging()
+app = create_app(Settings(), {})

@@ -1,0 +1,59 @@
+"""Server settings, read from environment variables and validated at startup."""
+
+from typing import Annotated
+
+from pydantic import (
+    AnyHttpUrl,
+    AnyUrl,
+    Field,
+    NameEmail,
+    NonNegativeInt,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+    UrlConstraints,
+)
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+NonEmptyString = Annotated[str, Field(min_length=1)]
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+JwtSecret = Annotated[SecretStr, Field(min_length=32)]
+SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset of the settings that migrations need."""
+
+    # A validation error would otherwise print the rejected secret.
+    model_config = SettingsConfigDict(
+        hide_input_in_errors=True, env_ignore_empty=True, validate_assignment=True
+    )
+
+    database_url: DatabaseUrl
+    database_pool_size: PositiveInt = 10
+
+
+class Settings(DatabaseSettings):
+    jwt_secret: JwtSecret
+    model_base_url: AnyHttpUrl
+    model_name: NonEmptyString
+    model_api_key: SecretStr
+    transcription_model_name: NonEmptyString
+    smtp_url: SmtpUrl = Field(repr=False)
+    email_from: NameEmail
+    celery_broker_url: SecretStr
+
+    model_idle_timeout_seconds: PositiveFloat = 90
+    model_deadline_seconds: PositiveFloat = 240
+    model_max_completion_tokens: PositiveInt = 6_000
+    feedback_retention_days: PositiveInt = 180
+
+    # Limits per IP address are sized for a crew that shares one Wi-Fi network.
+    codes_per_ip_per_hour: PositiveInt = 100
+    codes_per_email_per_hour: PositiveInt = 6
+    verifications_per_ip_per_hour: PositiveInt = 300
+    verifications_per_email_per_hour: PositiveInt = 40
+    free_requests_per_ip_per_hour: PositiveInt = 60
+    free_requests_per_day: NonNegativeInt = 5_000
+    pro_requests_per_minute: PositiveInt = 20
+    feedback_per_ip_per_hour: PositiveInt = 30
