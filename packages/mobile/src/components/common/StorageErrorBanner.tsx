@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useAppStore } from '@/hooks/useAppStore';
+
+import { Banner } from './Banner';
+
+export function StorageErrorBanner(): ReactElement | null {
+  const hasWriteError = useAppStore('storage', (state) => state.hasWriteError);
+  const flushWrites = useAppStore('storage', (state) => state.flushWrites);
+  if (!hasWriteError) return null;
+  return (
+    <Banner
+      icon="alert-circle"
+      fill="danger"
+      message="Your latest changes aren’t saved on this phone yet. Keep the app open, free up some storage and save again."
+      action={
+        <IconButton
+          icon="refresh"
+          label="Save again"
+          color="onStatus"
+          onPress={() => void flushWrites()}
+        />
+      }
+    />
+  );
+}

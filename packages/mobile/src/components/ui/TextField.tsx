@@ -1,0 +1,111 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { sanitizeText } from '@/domain/text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTheme } from '@/hooks/useTheme';
+import { borderWidths, radius, sizes, spacing, typography } from '@/theme/tokens';
+
+import { Column } from './Column';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  error?: string;
+  /** Content inside the frame: before, after and below the text. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  footer?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  leading,
+  trailing,
+  footer,
+  onChangeText,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}: TextFieldProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
+  const validBorderColor = isFocused ? colors.primary : colors.border;
+  const borderColor = error ? colors.danger : validBorderColor;
+
+  return (
+    <Column gap="xs">
+      {!isLabelHidden && (
+        <Text variant="label" color="textSecondary" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.frame, { backgroundColor: colors.surface, borderColor }]}>
+        <Row>
+          {leading}
+          <TextInput
+            aria-label={label}
+            placeholderTextColor={colors.textMuted}
+            cursorColor={colors.primary}
+            keyboardAppearance={isDark ? 'dark' : 'light'}
+            onChangeText={(text) => onChangeText?.(sanitizeText(text))}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[
+              styles.input,
+              props.multiline && styles.multiline,
+              { color: colors.text },
+              style,
+            ]}
+            {...props}
+          />
+          {trailing}
+        </Row>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+      {error && (
+        <Text variant="label" color="danger" role="alert">
+          {error}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.button,
+    borderWidth: borderWidths.thin,
+  },
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: sizes.multilineField,
+    maxHeight: sizes.multilineField * 2.5,
+    textAlignVertical: 'top',
+  },
+  footer: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,1 @@
+export { default as LIMITS } from '@/api/generated/limits.json';

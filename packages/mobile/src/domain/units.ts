@@ -1,0 +1,70 @@
+import { compareByNewest, type Session, type UnitDetails } from './session';
+import { foldText, joinLabels } from './text';
+
+const MAX_SUGGESTION_COUNT = 4;
+
+function normalizeName(name: string | null | undefined): string {
+  return foldText(name ?? '').replace(/\s+/g, '');
+}
+
+/**
+ * Identifies a unit regardless of case, accents and spacing. Without a site there is no key,
+ * because "Car 2" alone could be in any building.
+ */
+export function getUnitKey(unit: UnitDetails): string | undefined {
+  const site = normalizeName(unit.siteName);
+  if (site === '') return undefined;
+  return [site, normalizeName(unit.equipmentLabel), unit.equipmentType].join('\n');
+}
+
+/** "Harbor Tower · Car 2", or an empty string. */
+export function formatUnitName(unit: UnitDetails): string {
+  return joinLabels(unit.siteName, unit.equipmentLabel);
+}
+
+export function getUnitDetails(unit: UnitDetails): UnitDetails {
+  const { equipmentType, siteName, equipmentLabel, driveType, controllerModel } = unit;
+  return { equipmentType, siteName, equipmentLabel, driveType, controllerModel };
+}
+
+/** Escalators and moving walks have none of the drive types. */
+export function hasDriveType({ equipmentType }: UnitDetails): boolean {
+  return equipmentType !== 'escalator' && equipmentType !== 'moving_walk';
+}
+
+/** Applies `changes` and drops a drive type that the equipment type cannot have. */
+export function changeUnit<Unit extends UnitDetails>(
+  unit: Unit,
+  changes: Partial<UnitDetails>,
+): Unit {
+  const changed = { ...unit, ...changes };
+  return hasDriveType(changed) ? changed : { ...changed, driveType: null };
+}
+
+/** Each unit in `sessions` once, most recently visited first, with the latest known details. */
+export function listKnownUnits(sessions: Session[]): UnitDetails[] {
+  const unitsByKey = new Map<string, UnitDetails>();
+  for (const session of [...sessions].sort(compareByNewest)) {
+    const key = getUnitKey(session);
+    if (key === undefined) continue;
+    const unit = unitsByKey.get(key) ?? getUnitDetails(session);
+    unitsByKey.set(key, {
+      ...unit,
+      driveType: unit.driveType ?? session.driveType,
+      controllerModel: unit.controllerModel || session.controllerModel,
+    });
+  }
+  return [...unitsByKey.values()];
+}
+
+export function suggestUnits(knownUnits: UnitDetails[], typedUnit: UnitDetails): UnitDetails[] {
+  const site = normalizeName(typedUnit.siteName);
+  const label = normalizeName(typedUnit.equipmentLabel);
+  return knownUnits
+    .filter(
+      (unit) =>
+        normalizeName(unit.siteName).includes(site) &&
+        normalizeName(unit.equipmentLabel).includes(label),
+    )
+    .slice(0, MAX_SUGGESTION_COUNT);
+}

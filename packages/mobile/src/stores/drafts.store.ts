@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { EMPTY_EVIDENCE_DRAFT, MEASUREMENT_UNITS, type EvidenceDraft } from '@/domain/evidence';
+import type { UnitDetails } from '@/domain/session';
+import { changeUnit } from '@/domain/units';
+
+import type { StoreDependencies } from './dependencies';
+import { persistStore } from './storage/persistStore';
+import { evidenceKindSchema, requestKindSchema, unitDetailsSchema } from './storage/sessionSchema';
+
+const sessionDraftSchema = z.object({
+  question: z.string(),
+  evidence: z.object({
+    kind: evidenceKindSchema,
+    note: z.string(),
+    name: z.string(),
+    valueText: z.string(),
+    unit: z.enum(MEASUREMENT_UNITS).nullable(),
+  }) satisfies z.ZodType<EvidenceDraft>,
+});
+
+const draftsSchema = z.object({
+  kind: requestKindSchema,
+  question: z.string(),
+  unit: unitDetailsSchema,
+  /** What is typed in a session's sheets and not yet submitted, by session ID. */
+  sessionDrafts: z.record(z.string(), sessionDraftSchema),
+});
+
+type Drafts = z.infer<typeof draftsSchema>;
+export type SessionDraft = z.infer<typeof sessionDraftSchema>;
+
+export const EMPTY_SESSION_DRAFT: SessionDraft = { question: '', evidence: EMPTY_EVIDENCE_DRAFT };
+
+/** Typed text that survives a closed sheet and a restart: the Console's, and each session's. */
+export interface DraftsState extends Drafts {
+  loadDrafts(): Promise<void>;
+  updateConsole(changes: Partial<Pick<Drafts, 'kind' | 'question' | 'unit'>>): void;
+  updateConsoleUnit(changes: Partial<UnitDetails>): void;
+  /** Clears the question and the unit, and keeps the equipment type and the kind. */
+  clearConsole(): void;
+  updateSessionDraft(sessionId: string, changes: Partial<SessionDraft>): void;
+  removeSessionDraft(sessionId: string): void;
+}
+
+function isEmptyDraft({ question, evidence }: SessionDraft): boolean {
+  return question === '' && evidence === EMPTY_EVIDENCE_DRAFT;
+}
+
+export function createDraftsStore({ storage }: StoreDependencies): StoreApi<DraftsState> {
+  return createStore<DraftsState>((set, get, store) => ({
+    kind: 'diagnose',
+    question: '',
+    unit: { equipmentType: 'elevator' },
+    sessionDrafts: {},
+
+    loadDrafts: () => persistStore(store, storage, 'drafts', draftsSchema),
+    updateConsole: (changes) => set(changes),
+    updateConsoleUnit: (changes) => set({ unit: changeUnit(get().unit, changes) }),
+    clearConsole: () => set({ question: '', unit: { equipmentType: get().unit.equipmentType } }),
+
+    updateSessionDraft: (sessionId, changes) => {
+      const { [sessionId]: previousDraft, ...otherDrafts } = get().sessionDrafts;
+      const draft = { ...(previousDraft ?? EMPTY_SESSION_DRAFT), ...changes };
+      set({
+        sessionDrafts: isEmptyDraft(draft) ? otherDrafts : { ...otherDrafts, [sessionId]: draft },
+      });
+    },
+    removeSessionDraft: (sessionId) => get().updateSessionDraft(sessionId, EMPTY_SESSION_DRAFT),
+  }));
+}

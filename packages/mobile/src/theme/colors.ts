@@ -1,0 +1,90 @@
+export const lightColors = {
+  background: '#F8FAFC',
+  surface: '#FFFFFF',
+  surfaceMuted: '#EEF2F7',
+  text: '#0F172A',
+  textSecondary: '#475569',
+  textMuted: '#5B6B82',
+  primary: '#6D28D9',
+  onPrimary: '#FFFFFF',
+  primaryMuted: '#EDE9FE',
+  onPrimaryMuted: '#5B21B6',
+  highlightCard: '#1E1B4B',
+  accent: '#B45309',
+  accentMuted: '#FEF3C7',
+  onAccentMuted: '#92400E',
+  success: '#15803D',
+  successMuted: '#DCFCE7',
+  onSuccessMuted: '#166534',
+  danger: '#C81E1E',
+  dangerMuted: '#FEE2E2',
+  onDangerMuted: '#991B1B',
+  /** Text and icons on a solid accent, success or danger fill. */
+  onStatus: '#FFFFFF',
+  border: '#CBD5E1',
+  divider: '#E2E8F0',
+  cardBorder: '#FFFFFF',
+  scrim: 'rgba(15, 23, 42, 0.6)',
+};
+
+export type Palette = typeof lightColors;
+export type ColorRole = keyof Palette;
+
+export const darkColors: Palette = {
+  background: '#0F172A',
+  surface: '#1E293B',
+  surfaceMuted: '#273449',
+  text: '#F1F5F9',
+  textSecondary: '#CBD5E1',
+  textMuted: '#94A3B8',
+  primary: '#A78BFA',
+  onPrimary: '#1E1B4B',
+  primaryMuted: '#3B1F7E',
+  onPrimaryMuted: '#DDD6FE',
+  highlightCard: '#312E81',
+  accent: '#FBBF24',
+  accentMuted: '#422006',
+  onAccentMuted: '#FDE68A',
+  success: '#4ADE80',
+  successMuted: '#14432A',
+  onSuccessMuted: '#BBF7D0',
+  danger: '#F87171',
+  dangerMuted: '#4C1D1D',
+  onDangerMuted: '#FECACA',
+  onStatus: '#0F172A',
+  border: '#475569',
+  divider: '#334155',
+  cardBorder: '#334155',
+  scrim: 'rgba(2, 6, 23, 0.72)',
+};
+
+/** For headers, highlight cards and full indigo screens, which look the same in both themes. */
+export const indigoColors: Palette = {
+  ...darkColors,
+  background: '#1E1B4B',
+  surface: '#2A2668',
+  surfaceMuted: '#312E81',
+  text: '#FFFFFF',
+  textSecondary: '#C7D2FE',
+  textMuted: '#A5B4FC',
+  primary: '#FBBF24',
+  primaryMuted: '#3F3446',
+  onPrimaryMuted: '#FCD34D',
+  accentMuted: '#3F3446',
+  onAccentMuted: '#FCD34D',
+  border: '#6366F1',
+  divider: '#3730A3',
+  cardBorder: '#2A2668',
+};
+
+/** Line-art colors of the equipment drawings. */
+export const blueprint = {
+  background: '#1E1B4B',
+  grid: '#3730A3',
+  line: '#818CF8',
+  outline: '#E0E7FF',
+  rope: '#FBBF24',
+  car: '#7C3AED',
+  carDoor: '#5B21B6',
+  machine: '#312E81',
+} as const;
