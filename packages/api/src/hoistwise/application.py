@@ -11,10 +11,12 @@ from hoistwise.exception_handlers import add_exception_handlers
 from hoistwise.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from hoistwise.modules.auth.router import router as auth_router
 from hoistwise.modules.billing.verifiers import StoreVerifiers
+from hoistwise.modules.events.router import router as events_router
 from hoistwise.modules.health.router import router as health_router
+from hoistwise.modules.logbook.router import router as logbook_router
 from hoistwise.schemas import ErrorResponse
 
-ROUTERS = (health_router, auth_router)
+ROUTERS = (health_router, auth_router, logbook_router, events_router)
 
 
 @asynccontextmanager

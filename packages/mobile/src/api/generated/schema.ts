@@ -1,0 +1,756 @@
+// Generated from packages/api/openapi.json by `npm run generate:api`.
+
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Check Health
+         * @description Respond with 200 when the database is reachable, and with 503 otherwise.
+         */
+        get: operations["check_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Request Code
+         * @description Email a sign-in code. The response is the same whether or not the account exists.
+         */
+        post: operations["request_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Verify Code
+         * @description Exchange a code for a bearer token. An unknown email address creates the account.
+         */
+        post: operations["verify_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Sign Out
+         * @description Revoke the request's token. The account's other tokens stay valid.
+         */
+        post: operations["sign_out"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Account */
+        get: operations["get_account"];
+        put?: never;
+        post?: never;
+        /**
+         * Delete Account
+         * @description Erase the account and all of its data. This does not cancel a store subscription.
+         */
+        delete: operations["delete_account"];
+        options?: never;
+        head?: never;
+        /**
+         * Update Account
+         * @description Record that the free diagnosis is used. The flag never returns to false.
+         */
+        patch: operations["update_account"];
+        trace?: never;
+    };
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Sync Page
+         * @description Return the next page of changes after the cursor `since`.
+         */
+        get: operations["get_sync_page"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sessions/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Put Session
+         * @description Merge a session and return the stored state. The loser of a conflict is kept as a copy.
+         */
+        put: operations["put_session"];
+        post?: never;
+        /**
+         * Delete Session
+         * @description Delete a session unless another installation has changed it, and return the stored state.
+         */
+        delete: operations["delete_session"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** AlternativeCause */
+        AlternativeCause: {
+            /** Cause */
+            cause: string;
+            /** Distinguishingsign */
+            distinguishingSign: string;
+        };
+        /**
+         * Calculation
+         * @description A formula and its result; `value` is null when the formula cannot be evaluated.
+         */
+        Calculation: {
+            /** Expression */
+            expression: string;
+            /** Inputs */
+            inputs: components["schemas"]["CalculationInput"][];
+            /** Resultunit */
+            resultUnit: string;
+            /** Value */
+            value: number | null;
+        };
+        /** CalculationInput */
+        CalculationInput: {
+            /** Symbol */
+            symbol: string;
+            /** Label */
+            label: string;
+            /** Value */
+            value: number;
+            /** Unit */
+            unit: string;
+        };
+        /** Check */
+        Check: {
+            /** Id */
+            id: string;
+            /** Text */
+            text: string;
+            /** Done */
+            done: boolean;
+            /** Result */
+            result?: ("normal" | "abnormal") | null;
+        };
+        /** CodeRequest */
+        CodeRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+        };
+        /** ErrorResponse */
+        ErrorResponse: {
+            /** Code */
+            code: string;
+            /** Message */
+            message: string;
+        };
+        /**
+         * Evidence
+         * @description An observation or a measurement. `turnIndex` is the first turn that it is sent with.
+         */
+        Evidence: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Sessionid
+             * Format: uuid
+             */
+            sessionId: string;
+            /** Turnindex */
+            turnIndex: number;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "observation" | "measurement";
+            /** Note */
+            note?: string | null;
+            /** Name */
+            name?: string | null;
+            /** Value */
+            value?: number | null;
+            /** Unit */
+            unit?: ("V" | "A" | "Ω" | "m/s" | "ft/min" | "mm" | "in" | "kg" | "lb" | "Hz" | "°C" | "psi" | "bar" | "rpm" | "°F" | "kΩ" | "MΩ" | "mA" | "s" | "%") | null;
+            /** Followupquestion */
+            followUpQuestion?: string | null;
+            /** Createdat */
+            createdAt?: string | null;
+        };
+        /** Health */
+        Health: {
+            /**
+             * Status
+             * @constant
+             */
+            status: "ok";
+        };
+        /**
+         * Session
+         * @description A logbook entry. In a request, `revision` is the one that the device last received.
+         */
+        Session: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Equipmenttype
+             * @enum {string}
+             */
+            equipmentType: "elevator" | "freight" | "escalator" | "moving_walk" | "lula" | "dumbwaiter";
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "diagnose" | "howto" | "calculate";
+            /** Title */
+            title: string;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "open" | "diagnosed" | "resolved";
+            /** Findings */
+            findings: string;
+            /** Resolution */
+            resolution: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Turns */
+            turns: components["schemas"]["Turn"][];
+            /** Evidence */
+            evidence: components["schemas"]["Evidence"][];
+            /** Sitename */
+            siteName?: string | null;
+            /** Equipmentlabel */
+            equipmentLabel?: string | null;
+            /** Drivetype */
+            driveType?: ("traction" | "hydraulic" | "winding_drum") | null;
+            /** Controllermodel */
+            controllerModel?: string | null;
+            /** Revision */
+            revision?: number | null;
+            /** Conflictofid */
+            conflictOfId?: string | null;
+        };
+        /**
+         * SessionTombstone
+         * @description The stored state of a deleted session.
+         */
+        SessionTombstone: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Deleted
+             * @constant
+             */
+            deleted: true;
+            /** Revision */
+            revision: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /** SignInResponse */
+        SignInResponse: {
+            /** Token */
+            token: string;
+            user: components["schemas"]["User"];
+        };
+        /**
+         * SyncPage
+         * @description Changes in revision order. `cursor` is the `since` of the next request.
+         */
+        SyncPage: {
+            /** Sessions */
+            sessions: components["schemas"]["Session"][];
+            /** Deletedids */
+            deletedIds: string[];
+            /** Cursor */
+            cursor: number;
+            /** Hasmore */
+            hasMore: boolean;
+        };
+        /** Turn */
+        Turn: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Sessionid
+             * Format: uuid
+             */
+            sessionId: string;
+            /** Index */
+            index: number;
+            /** Question */
+            question: string;
+            /** Likelycause */
+            likelyCause: string;
+            /** Checks */
+            checks: components["schemas"]["Check"][];
+            /** Followups */
+            followUps: string[];
+            /** Rawtext */
+            rawText: string;
+            /**
+             * State
+             * @enum {string}
+             */
+            state: "streaming" | "complete" | "failed" | "refused";
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Safetynote */
+            safetyNote?: string | null;
+            /** Alternativecauses */
+            alternativeCauses?: components["schemas"]["AlternativeCause"][] | null;
+            calculation?: components["schemas"]["Calculation"] | null;
+            /** Withheldcheckcount */
+            withheldCheckCount?: number | null;
+            /** Historyvisitcount */
+            historyVisitCount?: number | null;
+        };
+        /** User */
+        User: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Email */
+            email: string;
+            /** Proactive */
+            proActive: boolean;
+            /** Proexpiresat */
+            proExpiresAt: string | null;
+            /** Freediagnosisused */
+            freeDiagnosisUsed: boolean;
+        };
+        /** UserUpdate */
+        UserUpdate: {
+            /** Freediagnosisused */
+            freeDiagnosisUsed: boolean;
+        };
+        /** VerificationRequest */
+        VerificationRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** Code */
+            code: string;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    check_health: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    request_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CodeRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    verify_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VerificationRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignInResponse"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    sign_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_account: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_account: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_account: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UserUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_sync_page: {
+        parameters: {
+            query?: {
+                since?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SyncPage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    put_session: {
+        parameters: {
+            query?: never;
+            header: {
+                "x-installation-id": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Session"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"] | components["schemas"]["SessionTombstone"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_session: {
+        parameters: {
+            query: {
+                updatedAt: string;
+                revision?: number | null;
+            };
+            header: {
+                "x-installation-id": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"] | components["schemas"]["SessionTombstone"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+}
