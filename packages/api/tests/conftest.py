@@ -14,6 +14,7 @@ from sqlalchemy.orm import Session
 from hoistwise.application import create_app
 from hoistwise.config import Settings
 from hoistwise.database import Base, create_session_factory, get_driver_url
+from hoistwise.logs import configure_logging
 from hoistwise.modules.auth.models import AuthToken, User
 from hoistwise.modules.auth.tokens import TOKEN_LIFETIME, encode_token
 from tests.support.databases import create_temporary_database
@@ -21,6 +22,9 @@ from tests.support.servers import reserve_closed_port, serve_app
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
+
+# structlog's default renderer blocks the event loop for seconds on each traceback.
+configure_logging()
 
 
 @dataclass(frozen=True)

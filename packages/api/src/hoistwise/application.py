@@ -9,14 +9,23 @@ from hoistwise.config import Settings
 from hoistwise.database import create_session_factory
 from hoistwise.exception_handlers import add_exception_handlers
 from hoistwise.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from hoistwise.modules.assistant.router import router as assistant_router
 from hoistwise.modules.auth.router import router as auth_router
+from hoistwise.modules.billing.router import router as billing_router
 from hoistwise.modules.billing.verifiers import StoreVerifiers
 from hoistwise.modules.events.router import router as events_router
 from hoistwise.modules.health.router import router as health_router
 from hoistwise.modules.logbook.router import router as logbook_router
 from hoistwise.schemas import ErrorResponse
 
-ROUTERS = (health_router, auth_router, logbook_router, events_router)
+ROUTERS = (
+    health_router,
+    auth_router,
+    assistant_router,
+    logbook_router,
+    events_router,
+    billing_router,
+)
 
 
 @asynccontextmanager

@@ -3,6 +3,7 @@
 from hoistwise.application import create_app
 from hoistwise.config import Settings
 from hoistwise.logs import configure_logging
+from hoistwise.modules.billing.config import create_store_verifiers
 
 configure_logging()
-app = create_app(Settings(), {})
+app = create_app(Settings(), create_store_verifiers())

@@ -15,6 +15,7 @@ from hoistwise.modules.auth.errors import EmailRejectedError, EmailUnavailableEr
 
 # Below the app's request timeout, so that the app can show the cause of the failure.
 SMTP_TIMEOUT_SECONDS = 8
+PERMANENT_FAILURE_STATUS = 500
 LOOPBACK_HOSTS = frozenset({"localhost", "127.0.0.1", "[::1]"})
 
 logger = structlog.get_logger()
@@ -40,6 +41,14 @@ def requires_starttls(smtp_url: AnyUrl) -> bool:
     return smtp_url.scheme == "smtp" and smtp_url.host not in LOOPBACK_HOSTS
 
 
+def is_recipient_error(error: Exception) -> bool:
+    """Return whether `error` is permanent for this address, so that a retry cannot succeed."""
+    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        return all(refusal.code >= PERMANENT_FAILURE_STATUS for refusal in error.recipients)
+    # Raised for a non-ASCII address when the server lacks SMTPUTF8.
+    return isinstance(error, aiosmtplib.SMTPNotSupported)
+
+
 async def send_code_email(settings: Settings, email: str, code: str) -> None:
     url = settings.smtp_url
     try:
@@ -54,9 +63,8 @@ async def send_code_email(settings: Settings, email: str, code: str) -> None:
                 # None upgrades the connection if the server offers STARTTLS.
                 start_tls=True if requires_starttls(url) else None,
             )
-    except (aiosmtplib.SMTPRecipientsRefused, aiosmtplib.SMTPNotSupported) as error:
-        logger.warning("smtp_recipient_rejected", exc_info=error)
-        raise EmailRejectedError from error
     except (aiosmtplib.SMTPException, OSError) as error:
-        logger.error("smtp_unavailable", exc_info=error)
-        raise EmailUnavailableError from error
+        logger.error("smtp_delivery_failed", exc_info=error)
+        raise (
+            EmailRejectedError if is_recipient_error(error) else EmailUnavailableError
+        ) from error

@@ -33,9 +33,11 @@ async def verify_code(
 
 
 @router.post("/auth/sign-out", status_code=status.HTTP_204_NO_CONTENT)
-async def sign_out(token: BearerToken, database: DatabaseSession, settings: AppSettings) -> None:
+async def sign_out(
+    user: CurrentUser, token: BearerToken, database: DatabaseSession, settings: AppSettings
+) -> None:
     """Revoke the request's token. The account's other tokens stay valid."""
-    await tokens.revoke_token(database, settings, token)
+    await service.sign_out(database, settings, user, token)
 
 
 @router.get("/me")

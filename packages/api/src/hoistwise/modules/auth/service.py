@@ -8,6 +8,8 @@ from hoistwise.config import Settings
 from hoistwise.modules.auth.codes import redeem_code, send_code
 from hoistwise.modules.auth.errors import EmailUnavailableError
 from hoistwise.modules.auth.models import SignInCode, User
+from hoistwise.modules.auth.tokens import revoke_token
+from hoistwise.modules.events.service import publish_event
 from hoistwise.rate_limit import HOUR, enforce_rate_limit, refund_rate_limit
 
 
@@ -44,7 +46,13 @@ async def get_or_create_user(database: AsyncSession, email: str) -> User:
     return result.one()
 
 
+async def sign_out(database: AsyncSession, settings: Settings, user: User, token: str) -> None:
+    await revoke_token(database, settings, token)
+    await publish_event(database, user.id, "revocation")
+
+
 async def delete_user(database: AsyncSession, user: User) -> None:
     """Delete `user`. The foreign keys cascade to the tokens, the logbook and the purchases."""
     await database.execute(delete(SignInCode).where(SignInCode.email == user.email))
     await database.execute(delete(User).where(User.id == user.id))
+    await publish_event(database, user.id, "revocation")

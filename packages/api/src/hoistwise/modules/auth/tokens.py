@@ -15,6 +15,10 @@ TOKEN_LIFETIME = timedelta(days=90)
 ALGORITHM = "HS256"
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
+
+
 async def issue_token(database: AsyncSession, settings: Settings, user_id: UUID) -> str:
     auth_token = AuthToken(user_id=user_id, expires_at=datetime.now(UTC) + TOKEN_LIFETIME)
     database.add(auth_token)
@@ -28,14 +32,14 @@ def encode_token(settings: Settings, auth_token: AuthToken) -> str:
         "sub": str(auth_token.user_id),
         "exp": auth_token.expires_at,
     }
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
 def decode_token_id(settings: Settings, token: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[ALGORITHM],
             options={"require": ["jti", "exp"]},
         )
