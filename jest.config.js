@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -6,6 +8,10 @@ function createProject(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/packages/mobile/src/$1' },
     setupFiles: ['<rootDir>/packages/mobile/src/testing/setupJest.ts'],
+    // Adds Notifee to the preset's list of packages that Babel compiles.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@notifee|'),
+    ),
   };
 }
 
