@@ -21,31 +21,38 @@ JwtSecret = Annotated[SecretStr, Field(min_length=32)]
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
 
 
-class DatabaseSettings(BaseSettings):
-    """The subset of the settings that migrations need."""
-
+class EnvironmentSettings(BaseSettings):
     # A validation error would otherwise print the rejected secret.
     model_config = SettingsConfigDict(
         hide_input_in_errors=True, env_ignore_empty=True, validate_assignment=True
     )
 
+
+class DatabaseSettings(EnvironmentSettings):
+    """The subset of the settings that migrations need."""
+
     database_url: DatabaseUrl
     database_pool_size: PositiveInt = 10
 
 
-class Settings(DatabaseSettings):
-    jwt_secret: JwtSecret
+class ModelSettings(EnvironmentSettings):
+    """The subset of the settings that the model evaluation needs."""
+
     model_base_url: AnyHttpUrl
     model_name: NonEmptyString
     model_api_key: SecretStr
+    model_idle_timeout_seconds: PositiveFloat = 90
+    model_deadline_seconds: PositiveFloat = 240
+    model_max_completion_tokens: PositiveInt = 6_000
+
+
+class Settings(DatabaseSettings, ModelSettings):
+    jwt_secret: JwtSecret
     transcription_model_name: NonEmptyString
     smtp_url: SmtpUrl = Field(repr=False)
     email_from: NameEmail
     celery_broker_url: SecretStr
 
-    model_idle_timeout_seconds: PositiveFloat = 90
-    model_deadline_seconds: PositiveFloat = 240
-    model_max_completion_tokens: PositiveInt = 6_000
     feedback_retention_days: PositiveInt = 180
 
     # Limits per IP address are sized for a crew that shares one Wi-Fi network.
