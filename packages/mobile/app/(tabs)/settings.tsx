@@ -1,0 +1,22 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+
+import { Disclaimer } from '@/components/common/Disclaimer';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { DailySettings } from '@/components/settings/DailySettings';
+import { PrivacySettings } from '@/components/settings/PrivacySettings';
+import { Text } from '@/components/ui/Text';
+
+export default function SettingsScreen(): ReactElement {
+  return (
+    <Screen isTab header={<ScreenHeader title="Settings" variant="tab" />}>
+      <DailySettings />
+      <PrivacySettings />
+      <Disclaimer />
+      <Text variant="caption" color="textMuted" isCentered>
+        Hoistwise {Constants.expoConfig?.version}
+      </Text>
+    </Screen>
+  );
+}

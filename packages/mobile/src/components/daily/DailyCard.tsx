@@ -1,0 +1,39 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { getDailyItem, getHeading, getHeadline } from '@/domain/daily/items';
+import { useToday } from '@/hooks/useToday';
+import { spacing } from '@/theme/tokens';
+
+export function DailyCard(): ReactElement {
+  const router = useRouter();
+  const item = getDailyItem(useToday());
+
+  return (
+    <Card onPress={() => router.navigate(`/daily/${item.date}`)} style={styles.card}>
+      <Row gap="md">
+        <IconTile icon="sunny" tone="accent" />
+        <Column gap="xxs" isFlexible>
+          <Text variant="overline" color="accent">
+            {getHeading(item)}
+          </Text>
+          <Text variant="label" numberOfLines={3}>
+            {getHeadline(item)}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" size="sm" color="textMuted" />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.md },
+});
