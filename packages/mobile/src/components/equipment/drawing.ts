@@ -22,16 +22,16 @@ export const LAYER_STYLES = {
   carInterior: { fill: blueprint.background, stroke: blueprint.outline, strokeWidth: 1.5 },
   load: { stroke: blueprint.rope, strokeWidth: 1.5 },
   carDoor: { fill: blueprint.carDoor, stroke: blueprint.outline, strokeWidth: 1.5 },
-  // Translucent, so the car stays visible behind a closed landing door.
-  landingDoor: {
-    fill: blueprint.carDoor,
-    fillOpacity: 0.6,
-    stroke: blueprint.outline,
-    strokeWidth: 1.5,
-  },
   outline: { stroke: blueprint.outline, strokeWidth: 2 },
   detail: { stroke: blueprint.outline, strokeWidth: 1.2 },
   roller: { fill: blueprint.background, stroke: blueprint.outline, strokeWidth: 1.6 },
+  // Translucent, so the car stays visible behind a closed landing door.
+  landingDoor: {
+    fill: blueprint.carDoor,
+    fillOpacity: 0.68,
+    stroke: blueprint.outline,
+    strokeWidth: 1.5,
+  },
   indicator: { stroke: blueprint.rope, strokeWidth: 2 },
   accent: { fill: blueprint.rope },
 } satisfies Record<string, PathProps>;

@@ -24,7 +24,7 @@ const CAR: Car = { centerX: 195, width: 48, height: 48 };
 const COUNTER_HEIGHT = 44;
 const DOOR: BiPartingDoor = {
   centerX: CAR.centerX,
-  width: 62,
+  width: 68,
   height: 44,
   sillHeight: COUNTER_HEIGHT,
 };

@@ -49,6 +49,7 @@ function drawCantileverSling(floorY: number): Layers {
   const bottom = floorY + SLING_CLEARANCE;
   return {
     outline: `M${RAIL_X} ${top}H${stileX}V${bottom}M${CAR.centerX - CAR.width / 2} ${bottom}H${JACK.centerX - SHEAVE_RADIUS}`,
+    detail: `M${CAR.centerX - 30} ${floorY}V${bottom}m60 0V${floorY}`,
     roller: drawCircle(RAIL_X, top, 3) + drawCircle(RAIL_X, bottom, 3),
   };
 }

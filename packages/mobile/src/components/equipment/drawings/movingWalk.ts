@@ -13,7 +13,7 @@ const PALLET_PROFILE = [
 ] as const;
 
 /** The plan view below the side view. */
-const PLAN = { left: CONVEYOR.start.x + 10, right: CONVEYOR.end.x - 10, top: 212, height: 60 };
+const PLAN = { left: CONVEYOR.start.x + 11, right: CONVEYOR.end.x - 11, top: 212, height: 60 };
 const HANDRAIL_YS = [PLAN.top - 9, PLAN.top + PLAN.height + 9];
 const GROOVE_COUNT = 9;
 

@@ -22,7 +22,8 @@ function drawDoor(door: BiPartingDoor, sillY: number, opening: number): Layers {
   const upperEdgeY = sillY - panelHeight * (1 + opening);
   const lowerEdgeY = sillY - panelHeight * (1 - opening);
   const sheaveY = sillY - height - 9;
-  const visionPanel = drawRectangle(centerX - 6, upperEdgeY - panelHeight + 7, 12, 7, 1);
+  const upperChevron = `M${centerX - 6} ${upperEdgeY - panelHeight / 2 + 3}l6-6 6 6`;
+  const lowerChevron = `M${centerX - 6} ${lowerEdgeY + panelHeight / 2 - 3}l6 6 6-6`;
 
   const chains = [-1, 1].map((side): Layers => {
     const edgeX = centerX + (side * width) / 2;
@@ -38,7 +39,7 @@ function drawDoor(door: BiPartingDoor, sillY: number, opening: number): Layers {
     landingDoor:
       drawRectangle(left, upperEdgeY - panelHeight, width, panelHeight) +
       drawRectangle(left, lowerEdgeY, width, panelHeight),
-    detail: visionPanel,
+    indicator: upperChevron + lowerChevron,
   });
 }
 

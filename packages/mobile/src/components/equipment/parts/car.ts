@@ -17,13 +17,19 @@ export function getRailXs(car: Car): number[] {
   return [car.centerX - offset, car.centerX + offset];
 }
 
-/** Crosshead, safety plank and the four roller guides. */
+/** Crosshead, safety plank, stile ends and the four roller guides. */
 export function drawSling(car: Car, floorY: number): Layers {
   'worklet';
   const railXs = getRailXs(car);
   const beamYs = [floorY - car.height - SLING_CLEARANCE, floorY + SLING_CLEARANCE];
   return {
     outline: beamYs.map((y) => `M${railXs[0]} ${y}H${railXs[1]}`).join(''),
+    detail: [-1, 1]
+      .map((side) => {
+        const stileX = car.centerX + side * (car.width / 2 - 6);
+        return `M${stileX} ${beamYs[0]}v${SLING_CLEARANCE}M${stileX} ${floorY}v${SLING_CLEARANCE}`;
+      })
+      .join(''),
     roller: beamYs.map((y) => railXs.map((x) => drawCircle(x, y, 3)).join('')).join(''),
   };
 }

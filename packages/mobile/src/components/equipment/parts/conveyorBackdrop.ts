@@ -5,7 +5,7 @@ import { drawCircle, drawRectangle, drawRepeated, mergeLayers } from './shapes';
 /** From the chain up to the floor plates, and down to the truss's bottom chord. */
 const FLOOR_OFFSET = 11;
 const TRUSS_DEPTH = 58;
-const TRUSS_PANEL_COUNT = 12;
+const TRUSS_PANEL_COUNT = 14;
 const GLASS_PANEL_COUNT = 6;
 const MARGIN = 6;
 

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { EQUIPMENT_LABELS } from '@/domain/labels';
+import type { EquipmentType } from '@/domain/session';
+import { useTheme } from '@/hooks/useTheme';
+import { BAR_MAX_FONT_SCALE, borderWidths, iconSizes, radius, shadows, spacing } from '@/theme/tokens';
+
+import { EquipmentIcon } from './EquipmentIcon';
+
+const EQUIPMENT_TYPES = Object.keys(EQUIPMENT_LABELS) as EquipmentType[];
+
+interface EquipmentPickerProps {
+  value: EquipmentType;
+  onChange: (equipmentType: EquipmentType) => void;
+}
+
+export function EquipmentPicker({ value, onChange }: EquipmentPickerProps): ReactElement {
+  const { colors } = useTheme();
+  // Enlarged labels fit two to a row, not three.
+  const flexBasis = useWindowDimensions().fontScale >= BAR_MAX_FONT_SCALE ? '45%' : '30%';
+
+  return (
+    <Row role="radiogroup" aria-label="Equipment" align="stretch" isWrapping>
+      {EQUIPMENT_TYPES.map((equipmentType) => {
+        const isSelected = equipmentType === value;
+        const contentColor = isSelected ? 'onPrimaryMuted' : 'textSecondary';
+        return (
+          <Touchable
+            key={equipmentType}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={EQUIPMENT_LABELS[equipmentType]}
+            onPress={() => onChange(equipmentType)}
+            style={[
+              styles.tile,
+              { flexBasis },
+              isSelected
+                ? { backgroundColor: colors.primaryMuted, borderColor: colors.primary }
+                : { backgroundColor: colors.surface, borderColor: colors.surface },
+            ]}
+          >
+            <EquipmentIcon equipmentType={equipmentType} size={iconSizes.xl} color={colors[contentColor]} />
+            <Text variant="label" color={contentColor} isCentered>
+              {EQUIPMENT_LABELS[equipmentType]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+    borderWidth: borderWidths.thick,
+    boxShadow: shadows.card,
+  },
+});
