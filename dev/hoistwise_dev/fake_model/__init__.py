@@ -1,0 +1,1 @@
+"""An OpenAI-compatible server with canned answers and injectable faults."""

@@ -1,0 +1,1 @@
+"""The AI assistant: turns, calculations, transcription and feedback."""

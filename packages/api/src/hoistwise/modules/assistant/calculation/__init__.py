@@ -1,0 +1,1 @@
+"""Evaluates a model's formula with units."""

@@ -1,0 +1,2 @@
+class FormulaError(ValueError):
+    """The formula is malformed, unsupported or ambiguous."""

@@ -1,0 +1,82 @@
+"""Access checks. They run as dependencies because a stream cannot change its status code."""
+
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+from typing import Annotated
+
+import anyio
+import structlog
+from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy.exc import SQLAlchemyError
+
+from hoistwise.database import DatabaseSession, SessionFactory
+from hoistwise.dependencies import AppSettings, ClientAddress, InstallationId
+from hoistwise.modules.assistant.model_client import ModelClient
+from hoistwise.modules.assistant.quota import (
+    Caller,
+    authorize_model_request,
+    count_free_turn,
+    refund_free_turn,
+)
+from hoistwise.modules.assistant.schemas import TurnRequest
+from hoistwise.modules.assistant.screening import is_unsafe_turn
+from hoistwise.modules.auth.dependencies import OptionalUser
+
+logger = structlog.get_logger()
+
+
+async def get_model_client(request: Request) -> ModelClient:
+    model_client: ModelClient = request.app.state.model_client
+    return model_client
+
+
+async def get_caller(
+    installation_id: InstallationId, address: ClientAddress, user: OptionalUser
+) -> Caller:
+    return Caller(installation_id, address, user)
+
+
+AppModelClient = Annotated[ModelClient, Depends(get_model_client)]
+CurrentCaller = Annotated[Caller, Depends(get_caller)]
+
+
+@dataclass
+class Admission:
+    turn: TurnRequest
+    is_refused: bool = False
+    # The caller whose free turn is refunded when the request ends; None once the turn completes.
+    refund_to: Caller | None = None
+
+
+async def admit_turn(
+    turn: TurnRequest, caller: CurrentCaller, database: DatabaseSession, settings: AppSettings
+) -> Admission:
+    # In a thread, because filtering the largest request would delay every other stream.
+    if await run_in_threadpool(is_unsafe_turn, turn):
+        return Admission(turn, is_refused=True)
+    await authorize_model_request(database, settings, caller)
+    if caller.is_pro:
+        return Admission(turn)
+    await count_free_turn(database, caller)
+    return Admission(turn, refund_to=caller)
+
+
+async def settle_admission(
+    admission: Annotated[Admission, Depends(admit_turn)], session_factory: SessionFactory
+) -> AsyncIterator[Admission]:
+    """Refund the free turn after the response, however it ends, unless the turn completed."""
+    try:
+        yield admission
+    finally:
+        if admission.refund_to:
+            try:
+                with anyio.CancelScope(shield=True):
+                    async with session_factory() as database:
+                        await refund_free_turn(database, admission.refund_to)
+            except SQLAlchemyError:
+                # The response has been sent, and the quota's margin absorbs the turn.
+                logger.exception("free_turn_refund_failed")
+
+
+AdmittedTurn = Annotated[Admission, Depends(settle_admission)]
