@@ -6,14 +6,20 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { DailySettings } from '@/components/settings/DailySettings';
 import { PrivacySettings } from '@/components/settings/PrivacySettings';
+import { VoiceAndDisplaySettings } from '@/components/settings/VoiceAndDisplaySettings';
+import { LegalLinks } from '@/components/subscription/LegalLinks';
+import { SubscriptionSection } from '@/components/subscription/SubscriptionSection';
 import { Text } from '@/components/ui/Text';
 
 export default function SettingsScreen(): ReactElement {
   return (
     <Screen isTab header={<ScreenHeader title="Settings" variant="tab" />}>
       <DailySettings />
+      <VoiceAndDisplaySettings />
+      <SubscriptionSection />
       <PrivacySettings />
       <Disclaimer />
+      <LegalLinks />
       <Text variant="caption" color="textMuted" isCentered>
         Hoistwise {Constants.expoConfig?.version}
       </Text>

@@ -34,12 +34,12 @@ export function PrivacySettings(): ReactElement {
           title="AI consent"
           subtitle={
             hasConsent
-              ? 'Your text and audio go to an AI service.'
-              : 'Nothing goes to the AI service.'
+              ? 'Given. Your text and audio go to an AI service.'
+              : 'Not given. Nothing goes to the AI service.'
           }
           accessory={
-            <Text variant="label" color="textMuted">
-              {hasConsent ? 'Allowed' : 'Off'}
+            <Text variant="label" color="primary">
+              {hasConsent ? 'Withdraw' : 'Review'}
             </Text>
           }
           onPress={() => (hasConsent ? void withdrawConsent.run() : router.navigate('/welcome'))}
