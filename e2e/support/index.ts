@@ -5,3 +5,4 @@ export { queryDatabase } from '../../dev/stack/database';
 export { requestJson } from '../../dev/stack/http';
 export * from './app';
 export * from './fixtures';
+export * from './signIn';

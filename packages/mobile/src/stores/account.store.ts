@@ -1,14 +1,16 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { sendRequest } from '@/api/client';
+import { createAuthMiddleware } from '@/api/authMiddleware';
+import { deleteUser, fetchUser, revokeToken, updateUser, verifyCode } from '@/api/endpoints/auth';
+import { ApiError } from '@/api/errors';
 import type { User } from '@/domain/entitlement';
 
 import type { StoreDependencies } from './dependencies';
+import { subscribeToResume } from './device.store';
 import type { LogbookState } from './logbook.store';
 import { persistStore } from './storage/persistStore';
-
-const TOKEN_KEY = 'session-token';
+import { createTokenStorage } from './storage/tokenStorage';
 
 const userSchema: z.ZodType<User> = z.object({
   id: z.string(),
@@ -29,16 +31,56 @@ export interface AccountState extends z.infer<typeof accountSchema> {
   token: string | null;
   /** Restores the account, then starts loading its logbook without waiting for it. */
   loadAccount(): Promise<void>;
-  /** Fetches GET /me. Rejects with an ApiError. */
+  /** Resolves once the account's logbook is open. Rejects with an ApiError. */
+  signIn(credentials: { email: string; code: string }): Promise<void>;
+  /** Works offline. The account's sessions stay on the device, hidden until it signs in again. */
+  signOut(): Promise<void>;
+  /** Erases the account on the server, then on the device. Rejects with an ApiError. */
+  deleteAccount(): Promise<void>;
+  /** Fetches the user, and sends it the device's free diagnosis flag. Rejects with an ApiError. */
   refreshUser(): Promise<void>;
   setUser(user: User): void;
   markFreeDiagnosisUsed(): void;
 }
 
+export function selectIsSignInExpired({ user, token }: AccountState): boolean {
+  return user !== null && token === null;
+}
+
 export function createAccountStore(
-  { apiClient, services, storage, createId }: StoreDependencies,
+  { apiClient, services, storage, device, createId }: StoreDependencies,
   logbook: StoreApi<LogbookState>,
 ): StoreApi<AccountState> {
+  const { readToken, writeToken, removeToken } = createTokenStorage(services);
+  let lastRequestNumber = 0;
+  let appliedRequestNumber = 0;
+
+  /** Ignores a stale response: a slow GET /me must not undo a purchase recorded after it began. */
+  function applyUser(user: User, requestNumber: number): void {
+    const state = store.getState();
+    if (user.id !== state.user?.id || requestNumber < appliedRequestNumber) return;
+    appliedRequestNumber = requestNumber;
+    store.setState({ user, freeDiagnosisUsed: state.freeDiagnosisUsed || user.freeDiagnosisUsed });
+  }
+
+  function runInBackground(request: Promise<void>): void {
+    request.catch((error: unknown) => {
+      // An ApiError is expected on a weak connection, and the user has nothing to do about it.
+      if (!(error instanceof ApiError)) services.errorReporter.reportError(error);
+    });
+  }
+
+  function refreshUserInBackground(): void {
+    const { token, refreshUser } = store.getState();
+    if (token && device.getState().isOnline) runInBackground(refreshUser());
+  }
+
+  function discardRefusedToken(): void {
+    const { user } = store.getState();
+    store.setState({ token: null });
+    if (user) void removeToken(user.id);
+  }
+
   const store = createStore<AccountState>((set, get) => ({
     installationId: '',
     freeDiagnosisUsed: false,
@@ -48,25 +90,56 @@ export function createAccountStore(
     loadAccount: async () => {
       await persistStore(store, storage, 'account', accountSchema);
       const { installationId, user } = get();
-      const token = user && (await services.secureStorage.getItem(TOKEN_KEY));
+      const token = user && (await readToken(user.id));
       set({ installationId: installationId || createId(), token });
       void logbook.getState().openLogbook(user?.id ?? null);
+      refreshUserInBackground();
     },
+
+    signIn: async (credentials) => {
+      const { user, token } = await verifyCode(apiClient, credentials);
+      await writeToken(user.id, token);
+      set({ user, token });
+      get().setUser(user);
+      if (get().freeDiagnosisUsed && !user.freeDiagnosisUsed) refreshUserInBackground();
+      await logbook.getState().openLogbook(user.id);
+    },
+
+    signOut: async () => {
+      const { user, token } = get();
+      if (!user) return;
+      set({ user: null, token: null });
+      if (token) runInBackground(revokeToken(apiClient, token));
+      await Promise.all([removeToken(user.id), logbook.getState().openLogbook(null)]);
+    },
+
+    deleteAccount: async () => {
+      const { user } = get();
+      if (!user) return;
+      await deleteUser(apiClient);
+      set({ user: null, token: null });
+      await Promise.all([removeToken(user.id), logbook.getState().eraseLogbook(user.id)]);
+    },
+
     refreshUser: async () => {
-      get().setUser(await sendRequest((signal) => apiClient.http.GET('/me', { signal })));
+      const requestNumber = ++lastRequestNumber;
+      const { freeDiagnosisUsed, user } = get();
+      const request =
+        freeDiagnosisUsed && !user?.freeDiagnosisUsed
+          ? updateUser(apiClient, { freeDiagnosisUsed })
+          : fetchUser(apiClient);
+      applyUser(await request, requestNumber);
     },
-    setUser: (user) => {
-      if (user.id === get().user?.id) set({ user });
+
+    setUser: (user) => applyUser(user, ++lastRequestNumber),
+
+    markFreeDiagnosisUsed: () => {
+      set({ freeDiagnosisUsed: true });
+      if (!get().user?.freeDiagnosisUsed) refreshUserInBackground();
     },
-    markFreeDiagnosisUsed: () => set({ freeDiagnosisUsed: true }),
   }));
 
-  apiClient.http.use({
-    onRequest: ({ request }) => {
-      const { installationId, token } = store.getState();
-      request.headers.set('X-Installation-Id', installationId);
-      if (token) request.headers.set('Authorization', `Bearer ${token}`);
-    },
-  });
+  apiClient.http.use(createAuthMiddleware(store.getState, discardRefusedToken));
+  subscribeToResume(device, refreshUserInBackground);
   return store;
 }

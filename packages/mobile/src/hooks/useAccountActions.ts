@@ -1,0 +1,74 @@
+import { useState } from 'react';
+
+import { getErrorMessage } from '@/api/errorMessages';
+import { formatCount } from '@/domain/text';
+import type { Confirmation } from '@/services/confirmDialog';
+
+import { useAppContext } from './useAppContext';
+import { useExclusiveAction } from './useExclusiveAction';
+
+const DELETION_CONFIRMATION: Confirmation = {
+  title: 'Delete your account?',
+  message:
+    'This erases your account and your whole logbook, and can’t be undone. It doesn’t cancel a subscription: you must cancel that separately in your store account.',
+  confirmLabel: 'Delete account',
+  isDestructive: true,
+};
+
+function createSignOutConfirmation(pendingCount: number): Confirmation {
+  return {
+    title: 'Sign out before syncing?',
+    message: `Changes to ${formatCount(pendingCount, 'session')} haven’t synced yet. They stay on this phone and sync when you sign in to this account again.`,
+    confirmLabel: 'Sign out',
+  };
+}
+
+interface AccountActions {
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  isSigningOut: boolean;
+  isDeleting: boolean;
+  deletionError: string | null;
+}
+
+export function useAccountActions(): AccountActions {
+  const { services, stores } = useAppContext();
+  const [deletionError, setDeletionError] = useState<string | null>(null);
+
+  const signOutAction = useExclusiveAction(async () => {
+    stores.turn.getState().cancelTurn();
+    await stores.sync.getState().syncNow();
+    const pendingCount = [...stores.logbook.getState().sessions.values()].filter(
+      ({ syncState }) => syncState !== 'synced',
+    ).length;
+    const isConfirmed =
+      pendingCount === 0 ||
+      (await services.confirmDialog.requestConfirmation(createSignOutConfirmation(pendingCount)));
+    if (isConfirmed) await stores.account.getState().signOut();
+  });
+
+  const deletionAction = useExclusiveAction(async () => {
+    setDeletionError(null);
+    if (!(await services.confirmDialog.requestConfirmation(DELETION_CONFIRMATION))) return;
+    stores.turn.getState().cancelTurn();
+    const { sessions } = stores.logbook.getState();
+    try {
+      await stores.account.getState().deleteAccount();
+    } catch (error) {
+      setDeletionError(`The deletion didn’t go through. ${getErrorMessage(error)}`);
+      return;
+    }
+    const { sessionDrafts, removeSessionDraft } = stores.drafts.getState();
+    for (const sessionId of Object.keys(sessionDrafts)) {
+      if (sessions.has(sessionId)) removeSessionDraft(sessionId);
+    }
+  });
+
+  return {
+    signOut: signOutAction.run,
+    deleteAccount: deletionAction.run,
+    isSigningOut: signOutAction.isRunning,
+    isDeleting: deletionAction.isRunning,
+    deletionError,
+  };
+}
