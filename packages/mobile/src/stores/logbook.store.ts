@@ -7,10 +7,10 @@ import {
   type NewSession,
   type Session,
 } from '@/domain/session';
-import { failInterruptedTurn } from '@/domain/turns';
+import { markPending } from '@/domain/sync';
 
 import type { StoreDependencies } from './dependencies';
-import { sessionSchema } from './storage/sessionSchema';
+import { getLogbookKeyPrefix, getSessionKey, readLogbook } from './storage/logbookEntries';
 
 export interface LogbookState {
   /** The account whose sessions are open; null for the signed-out user's. */
@@ -20,22 +20,19 @@ export interface LogbookState {
   sessions: ReadonlyMap<string, Session>;
   unreadableCount: number;
 
-  /** Loads the sessions of `ownerId`. Sessions can be added while they load. */
+  /**
+   * Loads the sessions of `ownerId`. Sessions can be added while they load. Opening an account's
+   * logbook also moves the signed-out user's sessions into it.
+   */
   openLogbook(ownerId: string | null): Promise<void>;
+  /** Removes an account's sessions and cursor from the device, closing its logbook first. */
+  eraseLogbook(ownerId: string): Promise<void>;
   addSession(fields: NewSession): Session;
   /** Applies a local edit. Does nothing if the session is deleted or `edit` returns it as is. */
   updateSession(sessionId: string, edit: (session: Session) => Session): void;
   deleteSession(sessionId: string): void;
   /** Stores `sessions` and erases `removedIds` as given, without marking them as edited. */
   replaceSessions(sessions: Session[], removedIds?: string[]): void;
-}
-
-export function getLogbookKeyPrefix(ownerId: string | null): string {
-  return `logbook/${ownerId ?? 'guest'}/`;
-}
-
-function getSessionKeyPrefix(ownerId: string | null): string {
-  return `${getLogbookKeyPrefix(ownerId)}sessions/`;
 }
 
 /** The session with `sessionId`, unless it is deleted. */
@@ -53,12 +50,24 @@ export function createLogbookStore({
 
   return createStore<LogbookState>((set, get) => {
     function saveEdit(session: Session): Session {
-      const isSignedIn = get().ownerId !== null;
-      const saved: Session = isSignedIn
-        ? { ...session, syncState: 'pending', isInLogbook: true }
-        : session;
+      const saved = get().ownerId === null ? session : markPending(session);
       get().replaceSessions([saved]);
       return saved;
+    }
+
+    /** The sessions that stay in memory, and so on screen, while `ownerId`'s logbook loads. */
+    function getRetainedSessions(ownerId: string | null): ReadonlyMap<string, Session> {
+      const current = get();
+      if (current.ownerId === ownerId) return current.sessions;
+      if (current.ownerId !== null) return new Map();
+      return new Map([...current.sessions].map(([id, session]) => [id, markPending(session)]));
+    }
+
+    /** Removes the guest entries only once the account's are stored, so a crash loses neither. */
+    async function moveGuestEntries(sessionIds: string[]): Promise<void> {
+      const { flushWrites, removeEntry } = storage.getState();
+      get().replaceSessions(sessionIds.flatMap((id) => get().sessions.get(id) ?? []));
+      if (await flushWrites()) sessionIds.forEach((id) => removeEntry(getSessionKey(null, id)));
     }
 
     return {
@@ -69,20 +78,26 @@ export function createLogbookStore({
 
       openLogbook: async (ownerId) => {
         const loadNumber = ++latestLoadNumber;
-        const sessions = ownerId === get().ownerId ? get().sessions : new Map<string, Session>();
-        set({ ownerId, loadState: 'loading', sessions, unreadableCount: 0 });
+        const retainedSessions = getRetainedSessions(ownerId);
+        set({ ownerId, loadState: 'loading', sessions: retainedSessions, unreadableCount: 0 });
         try {
-          const { entries, unreadableCount } = await storage
-            .getState()
-            .readEntries(getSessionKeyPrefix(ownerId), sessionSchema);
+          const { sessions, guestIds, unreadableCount } = await readLogbook(storage, ownerId);
           if (loadNumber !== latestLoadNumber) return;
-          const loaded = new Map(entries.map((entry) => [entry.id, failInterruptedTurn(entry)]));
-          get().sessions.forEach((session) => loaded.set(session.id, session));
-          set({ sessions: loaded, loadState: 'ready', unreadableCount });
+          for (const [id, session] of get().sessions) {
+            const stored = sessions.get(id);
+            if (!stored || stored.updatedAt <= session.updatedAt) sessions.set(id, session);
+          }
+          set({ sessions, loadState: 'ready', unreadableCount });
+          if (guestIds.length > 0) await moveGuestEntries(guestIds);
         } catch (error) {
           services.errorReporter.reportError(error);
           if (loadNumber === latestLoadNumber) set({ loadState: 'failed' });
         }
+      },
+
+      eraseLogbook: async (ownerId) => {
+        if (get().ownerId === ownerId) await get().openLogbook(null);
+        await storage.getState().removeEntries(getLogbookKeyPrefix(ownerId));
       },
 
       addSession: (fields) => saveEdit(createSession(createId(), fields, new Date())),
@@ -103,15 +118,15 @@ export function createLogbookStore({
 
       replaceSessions: (changedSessions, removedIds = []) => {
         const { writeEntry, removeEntry } = storage.getState();
-        const keyPrefix = getSessionKeyPrefix(get().ownerId);
+        const { ownerId } = get();
         const sessions = new Map(get().sessions);
         for (const session of changedSessions) {
           sessions.set(session.id, session);
-          writeEntry(keyPrefix + session.id, session);
+          writeEntry(getSessionKey(ownerId, session.id), session);
         }
         for (const sessionId of removedIds) {
           sessions.delete(sessionId);
-          removeEntry(keyPrefix + sessionId);
+          removeEntry(getSessionKey(ownerId, sessionId));
         }
         set({ sessions });
       },
