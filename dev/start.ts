@@ -6,7 +6,7 @@ import path from 'node:path';
 
 import { createDatabaseIfMissing, getDevelopmentDatabaseUrl } from './stack/database';
 import { runScript, SetupError } from './stack/errors';
-import { startExpo } from './stack/expo';
+import { SAMPLE_LEGAL_URLS, startExpo } from './stack/expo';
 import { API_DIRECTORY, DEV_DIRECTORY, OUTPUT_DIRECTORY } from './stack/paths';
 import { getLoopbackUrl, isPortInUse } from './stack/ports';
 import { type Environment, stopAllProcesses } from './stack/processes';
@@ -103,7 +103,7 @@ async function runDevelopmentStack(): Promise<void> {
     name: 'Metro',
     args: ['start', '--port', String(metroPort), ...expoArgs],
     cwd: DEV_DIRECTORY,
-    env: { EXPO_PUBLIC_API_URL: `http://localhost:${ports.api}` },
+    env: { ...SAMPLE_LEGAL_URLS, EXPO_PUBLIC_API_URL: `http://localhost:${ports.api}` },
     isInteractive: true,
   });
   await metro.waitUntil(() => isPortInUse(metroPort));

@@ -4,7 +4,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 
-import { exportProject } from './expo';
+import { exportProject, SAMPLE_LEGAL_URLS } from './expo';
 import { APP_DIRECTORY, DEV_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
 /**
@@ -21,8 +21,7 @@ const IGNORED_DIRECTORY_PATTERN = /(^|\/)(node_modules|\.expo|android|ios|stack|
 const BUNDLE_ENVIRONMENT = {
   EXPO_PUBLIC_API_URL: API_URL_PLACEHOLDER,
   EXPO_PUBLIC_SENTRY_DSN: '',
-  EXPO_PUBLIC_TERMS_URL: 'https://example.com/terms',
-  EXPO_PUBLIC_PRIVACY_URL: 'https://example.com/privacy',
+  ...SAMPLE_LEGAL_URLS,
 };
 
 async function hashSources(): Promise<string> {

@@ -106,6 +106,66 @@ export interface paths {
         patch: operations["update_account"];
         trace?: never;
     };
+    "/ai/turn": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Stream Turn
+         * @description Stream the lines of an answer, then one result or one error.
+         */
+        post: operations["stream_turn"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/ai/transcribe": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Transcribe Audio
+         * @description Turn a dictation into text. Available to whoever may send a turn.
+         */
+        post: operations["transcribe_audio"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/ai/feedback": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Submit Feedback
+         * @description Report an answer as wrong, unsafe or offensive.
+         */
+        post: operations["submit_feedback"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sync": {
         parameters: {
             query?: never;
@@ -150,6 +210,66 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/billing/purchases": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Record Purchase
+         * @description Verify a purchase and move it to this account. An ended purchase grants nothing.
+         */
+        post: operations["record_purchase"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/billing/notifications/apple": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Receive Apple Notification
+         * @description App Store Server Notifications V2, authenticated by the payload's signature.
+         */
+        post: operations["receive_apple_notification"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/billing/notifications/google": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Receive Google Notification
+         * @description Google Play real-time developer notifications, authenticated by Pub/Sub's push token.
+         */
+        post: operations["receive_google_notification"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -160,6 +280,40 @@ export interface components {
             cause: string;
             /** Distinguishingsign */
             distinguishingSign: string;
+        };
+        /**
+         * Answer
+         * @description A finished answer. A refused one contains no model text.
+         */
+        Answer: {
+            /** Refused */
+            refused: boolean;
+            /** Likelycause */
+            likelyCause: string;
+            /** Checks */
+            checks: string[];
+            /** Followups */
+            followUps: string[];
+            /** Safetynote */
+            safetyNote?: string | null;
+            /** Alternativecauses */
+            alternativeCauses?: components["schemas"]["AlternativeCause"][] | null;
+            calculation?: components["schemas"]["Calculation"] | null;
+            /** Withheldcheckcount */
+            withheldCheckCount?: number | null;
+        };
+        /** AppleNotification */
+        AppleNotification: {
+            /** Signedpayload */
+            signedPayload: string;
+        };
+        /** Body_transcribe_audio */
+        Body_transcribe_audio: {
+            /**
+             * Audio
+             * Format: binary
+             */
+            audio: string;
         };
         /**
          * Calculation
@@ -205,6 +359,32 @@ export interface components {
              */
             email: string;
         };
+        /** EquipmentVisit */
+        EquipmentVisit: {
+            /** Date */
+            date: string;
+            /** Symptom */
+            symptom: string;
+            /** Findings */
+            findings: string;
+            /** Resolution */
+            resolution: string;
+        };
+        /** ErrorEvent */
+        ErrorEvent: {
+            /**
+             * Type
+             * @constant
+             */
+            type: "error";
+            /**
+             * Code
+             * @enum {string}
+             */
+            code: "model_unavailable" | "model_busy" | "model_invalid_answer" | "model_incomplete_answer";
+            /** Message */
+            message: string;
+        };
         /** ErrorResponse */
         ErrorResponse: {
             /** Code */
@@ -247,6 +427,29 @@ export interface components {
             /** Createdat */
             createdAt?: string | null;
         };
+        /** FeedbackRequest */
+        FeedbackRequest: {
+            /**
+             * Turnid
+             * Format: uuid
+             */
+            turnId: string;
+            /**
+             * Reason
+             * @enum {string}
+             */
+            reason: "wrong" | "unsafe" | "offensive" | "other";
+            /** Comment */
+            comment?: string | null;
+            /** Question */
+            question: string;
+            /** Answertext */
+            answerText: string;
+        };
+        /** GoogleNotification */
+        GoogleNotification: {
+            message: components["schemas"]["PubSubMessage"];
+        };
         /** Health */
         Health: {
             /**
@@ -254,6 +457,59 @@ export interface components {
              * @constant
              */
             status: "ok";
+        };
+        /** LineEvent */
+        LineEvent: {
+            /**
+             * Type
+             * @constant
+             */
+            type: "line";
+            /**
+             * Section
+             * @enum {string}
+             */
+            section: "likelyCause" | "safetyNote" | "checks" | "alternativeCauses" | "followUps";
+            /** Text */
+            text: string;
+        };
+        /** PriorTurn */
+        PriorTurn: {
+            /** Index */
+            index?: number | null;
+            /** Question */
+            question: string;
+            /** Likelycause */
+            likelyCause: string;
+            /** Checks */
+            checks: components["schemas"]["Check"][];
+            /** Followups */
+            followUps: string[];
+            calculation?: components["schemas"]["Calculation"] | null;
+        };
+        /** PubSubMessage */
+        PubSubMessage: {
+            /** Data */
+            data: string;
+        };
+        /** PurchaseRequest */
+        PurchaseRequest: {
+            /**
+             * Store
+             * @enum {string}
+             */
+            store: "apple" | "google";
+            /** Purchasetoken */
+            purchaseToken: string;
+        };
+        /** ResultEvent */
+        ResultEvent: {
+            /**
+             * Type
+             * @constant
+             */
+            type: "result";
+            answer: components["schemas"]["Answer"];
         };
         /**
          * Session
@@ -356,6 +612,11 @@ export interface components {
             /** Hasmore */
             hasMore: boolean;
         };
+        /** Transcript */
+        Transcript: {
+            /** Text */
+            text: string;
+        };
         /** Turn */
         Turn: {
             /**
@@ -399,6 +660,36 @@ export interface components {
             withheldCheckCount?: number | null;
             /** Historyvisitcount */
             historyVisitCount?: number | null;
+        };
+        /** TurnRequest */
+        TurnRequest: {
+            /**
+             * Turnid
+             * Format: uuid
+             */
+            turnId: string;
+            /**
+             * Equipmenttype
+             * @enum {string}
+             */
+            equipmentType: "elevator" | "freight" | "escalator" | "moving_walk" | "lula" | "dumbwaiter";
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "diagnose" | "howto" | "calculate";
+            /** Question */
+            question: string;
+            /** Priorturns */
+            priorTurns: components["schemas"]["PriorTurn"][];
+            /** Evidence */
+            evidence: components["schemas"]["Evidence"][];
+            /** Drivetype */
+            driveType?: ("traction" | "hydraulic" | "winding_drum") | null;
+            /** Controllermodel */
+            controllerModel?: string | null;
+            /** Equipmenthistory */
+            equipmentHistory?: components["schemas"]["EquipmentVisit"][] | null;
         };
         /** User */
         User: {
@@ -649,6 +940,109 @@ export interface operations {
             };
         };
     };
+    stream_turn: {
+        parameters: {
+            query?: never;
+            header: {
+                "x-installation-id": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TurnRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/event-stream": unknown;
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/event-stream": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    transcribe_audio: {
+        parameters: {
+            query?: never;
+            header: {
+                "x-installation-id": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["Body_transcribe_audio"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Transcript"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    submit_feedback: {
+        parameters: {
+            query?: never;
+            header: {
+                "x-installation-id": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FeedbackRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_sync_page: {
         parameters: {
             query?: {
@@ -741,6 +1135,101 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Session"] | components["schemas"]["SessionTombstone"];
                 };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_purchase: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PurchaseRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    receive_apple_notification: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AppleNotification"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    receive_google_notification: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["GoogleNotification"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Error */
             default: {
