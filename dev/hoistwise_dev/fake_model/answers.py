@@ -15,7 +15,7 @@ class Scenario(CamelCaseModel):
     """An answer and the jobs that it fits. An omitted condition matches every job."""
 
     kind: str = "diagnose"
-    equipment_types: list[str] = []
+    equipment_types: tuple[str, ...] = ()
     drive_type: str | None = None
     question_pattern: str = ""
     evidence_pattern: str = ""

@@ -42,12 +42,13 @@ async def describe_form(request: web.Request) -> str:
     return json.dumps(fields, ensure_ascii=False)
 
 
+async def list_models(_request: web.Request) -> web.Response:
+    model = {"id": "fake-model", "object": "model", "created": 0, "owned_by": "hoistwise-dev"}
+    return web.json_response({"object": "list", "data": [model]})
+
+
 def create_fake_model(default_tokens_per_second: float) -> web.Application:
     controller = Controller()
-
-    async def list_models(_request: web.Request) -> web.Response:
-        model = {"id": "fake-model", "object": "model", "created": 0, "owned_by": "hoistwise-dev"}
-        return web.json_response({"object": "list", "data": [model]})
 
     async def create_completion(request: web.Request) -> web.StreamResponse:
         body = await request.text()

@@ -16,9 +16,11 @@ def fake_model_server():
     async def create_server():
         return TestServer(create_fake_model(default_tokens_per_second=0))
 
-    with start_blocking_portal() as portal:
-        with portal.wrap_async_context_manager(portal.call(create_server)) as server:
-            yield FakeModel(f"http://127.0.0.1:{server.port}")
+    with (
+        start_blocking_portal() as portal,
+        portal.wrap_async_context_manager(portal.call(create_server)) as server,
+    ):
+        yield FakeModel(f"http://127.0.0.1:{server.port}")
 
 
 @pytest.fixture

@@ -28,7 +28,7 @@ SLOPE_TOLERANCE = 1e-6
 
 # Rules of thumb contain these factors. The units are converted anyway, so a formula with one
 # would be dimensionally consistent and wrong by that factor.
-CONVERSION_FACTORS_BY_UNIT = {
+CONVERSION_FACTORS_BY_UNIT: dict[str, set[float]] = {
     "percent": {100},
     "degree": {180, 360},
     "1 / minute": {60, 120, 5250, 5252, 9549, 9550},

@@ -1,0 +1,1 @@
+"""Scores the configured model on model-labelled cases, through the production prompt."""
