@@ -35,3 +35,9 @@ export function formatCalculationResult({ value, resultUnit }: Calculation): str
   if (value === null) return 'Could not be computed';
   return `${formatResultValue(value)} ${resultUnit}`.trim();
 }
+
+export function getVerificationNote({ value }: Calculation): string {
+  return value === null
+    ? 'The formula is invalid or its units don’t agree. Check your figures and units, and ask again.'
+    : 'Arithmetic and units recomputed. Verify the formula and inputs.';
+}

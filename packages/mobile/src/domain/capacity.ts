@@ -16,8 +16,8 @@ export function getTurnCapacityError(session: Session): string | undefined {
   return `This session has reached its limit of ${LIMITS.TURN_COUNT} answers. Start a new one from the Console.`;
 }
 
-/** Returns the reason, for the user, why `session` cannot take more evidence. */
-export function getEvidenceCapacityError(session: Session): string | undefined {
-  if (session.evidence.length < LIMITS.EVIDENCE_COUNT) return getSizeError(session);
+/** Returns the reason, for the user, why `session` cannot take `count` more items of evidence. */
+export function getEvidenceCapacityError(session: Session, count: number): string | undefined {
+  if (session.evidence.length + count <= LIMITS.EVIDENCE_COUNT) return getSizeError(session);
   return `This session has reached its limit of ${LIMITS.EVIDENCE_COUNT} pieces of evidence. Start a new one from the Console.`;
 }

@@ -4,7 +4,7 @@ import { isUnsafeRequest } from './safetyFilter';
 import { compareByNewest, type Session, type UnitDetails } from './session';
 import { getUnitKey } from './units';
 
-export const REPEAT_CALLBACK_DAYS = 30;
+const REPEAT_CALLBACK_DAYS = 30;
 
 /** What was reported at a visit. Refused text is never repeated. */
 export function getSymptom(session: Session): string {
@@ -25,28 +25,32 @@ function isVisit(session: Session): boolean {
   return session.kind === 'diagnose' && (isAnswered || session.turns.length === 0);
 }
 
-/** The visits to `unit` that began before `before`, newest first. */
+/** The visits to `unit` that began before `beforeTimestamp`, if given, newest first. */
 export function findEarlierVisits(
   sessions: Iterable<Session>,
   unit: UnitDetails,
-  before: Date,
+  beforeTimestamp?: string,
 ): Session[] {
   const unitKey = getUnitKey(unit);
   if (unitKey === undefined) return [];
-  const beforeTimestamp = before.toISOString();
   return [...sessions]
     .filter(
       (session) =>
         session.equipmentType === unit.equipmentType &&
-        session.createdAt < beforeTimestamp &&
+        (!beforeTimestamp || session.createdAt < beforeTimestamp) &&
         getUnitKey(session) === unitKey &&
         isVisit(session),
     )
     .sort(compareByNewest);
 }
 
-export function isRepeatCallback(earlierVisits: Session[], date: Date): boolean {
+/** The last fault visit, if a visit on `date` follows it closely enough to be a repeat callback. */
+export function findRecentCallback(
+  earlierVisits: Session[],
+  date: Date | string,
+): Session | undefined {
   const lastFault = earlierVisits.find((visit) => visit.kind === 'diagnose');
-  if (!lastFault) return false;
-  return differenceInCalendarDays(date, lastFault.createdAt) <= REPEAT_CALLBACK_DAYS;
+  if (!lastFault) return undefined;
+  const isRecent = differenceInCalendarDays(date, lastFault.createdAt) <= REPEAT_CALLBACK_DAYS;
+  return isRecent ? lastFault : undefined;
 }

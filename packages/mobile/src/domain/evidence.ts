@@ -38,6 +38,8 @@ export interface EvidenceDraft {
   name: string;
   valueText: string;
   unit: MeasurementUnit | null;
+  /** The follow-up question that the entry answers. */
+  followUpQuestion: string | null;
 }
 
 export const EMPTY_EVIDENCE_DRAFT: EvidenceDraft = {
@@ -46,6 +48,7 @@ export const EMPTY_EVIDENCE_DRAFT: EvidenceDraft = {
   name: '',
   valueText: '',
   unit: null,
+  followUpQuestion: null,
 };
 
 export type EvidenceErrors = Partial<Record<'note' | 'name' | 'valueText' | 'unit', string>>;
@@ -55,13 +58,16 @@ type ParsedEvidence =
   { content: EvidenceContent; errors?: never } | { content?: never; errors: EvidenceErrors };
 
 function parseObservation(draft: EvidenceDraft): ParsedEvidence {
+  const { followUpQuestion } = draft;
   const note = draft.note.trim();
   const error = note ? getLengthError(note, LIMITS.OBSERVATION_LENGTH) : 'Write what you noticed.';
-  return error ? { errors: { note: error } } : { content: { kind: 'observation', note } };
+  return error
+    ? { errors: { note: error } }
+    : { content: { kind: 'observation', note, followUpQuestion } };
 }
 
 function parseMeasurement(draft: EvidenceDraft): ParsedEvidence {
-  const { unit } = draft;
+  const { unit, followUpQuestion } = draft;
   const name = collapseWhitespace(draft.name);
   const nameError = name ? getLengthError(name, LIMITS.LABEL_LENGTH) : 'Name what you measured.';
   const { value, error } = parseMeasurementValue(draft.valueText);
@@ -70,12 +76,24 @@ function parseMeasurement(draft: EvidenceDraft): ParsedEvidence {
       errors: { name: nameError, valueText: error, unit: unit ? undefined : 'Pick a unit.' },
     };
   }
-  return { content: { kind: 'measurement', name, value, unit } };
+  return { content: { kind: 'measurement', name, value, unit, followUpQuestion } };
 }
 
 /** Validates the fields of the draft's current kind. */
 export function parseEvidenceDraft(draft: EvidenceDraft): ParsedEvidence {
   return draft.kind === 'observation' ? parseObservation(draft) : parseMeasurement(draft);
+}
+
+/** The form filled in with `item`, for editing. */
+export function createEvidenceDraft(item: Evidence): EvidenceDraft {
+  return {
+    kind: item.kind,
+    note: item.note ?? '',
+    name: item.name ?? '',
+    valueText: item.value?.toString() ?? '',
+    unit: item.unit ?? null,
+    followUpQuestion: item.followUpQuestion ?? null,
+  };
 }
 
 /** The kinds for which `draft` has typed text. */

@@ -1,4 +1,12 @@
-import type { CheckResult, DriveType, EquipmentType, RequestKind, SessionStatus } from './session';
+import type {
+  AnswerLine,
+  CheckResult,
+  DriveType,
+  EquipmentType,
+  RequestKind,
+  SessionStatus,
+} from './session';
+import { formatCount } from './text';
 
 export const DISCLAIMER =
   'AI-generated and may be wrong. Verify against the equipment, the manufacturer’s documentation, safety requirements and your training. Hoistwise does not replace your judgment.';
@@ -6,6 +14,8 @@ export const DISCLAIMER =
 export const REFUSAL_TITLE = 'We can’t help with defeating a safety device';
 export const REFUSAL_REMINDER =
   'Follow your employer’s approved procedures and the manufacturer’s documentation.';
+
+export const CONFLICT_COPY_LABEL = 'Copy from another phone';
 
 export const EQUIPMENT_LABELS: Record<EquipmentType, string> = {
   elevator: 'Elevator',
@@ -81,3 +91,13 @@ export const KIND_TEXT: Record<RequestKind, KindText> = {
     checksHeading: 'Checks',
   },
 };
+
+export function getSectionHeading(section: AnswerLine['section'], kind: RequestKind): string {
+  if (section === 'likelyCause') return KIND_TEXT[kind].leadHeading;
+  return section === 'checks' ? KIND_TEXT[kind].checksHeading : SECTION_HEADINGS[section];
+}
+
+export function formatWithheldChecks(count: number): string {
+  const verb = count === 1 ? 'was' : 'were';
+  return `${formatCount(count, 'check')} ${verb} withheld for involving the defeat of a safety device.`;
+}

@@ -62,6 +62,15 @@ export function createSession(id: string, fields: NewSession, now: Date): Sessio
   };
 }
 
+/** The title to show. The stored one is blank while the user rewrites it. */
+export function getDisplayTitle(session: Session): string {
+  return session.title.trim() || 'Untitled session';
+}
+
+export function saveToLogbook(session: Session): Session {
+  return session.isInLogbook ? session : { ...session, isInLogbook: true };
+}
+
 /** The `updatedAt` of an edit: later than the previous value even if the clock went backward. */
 export function getNextUpdatedAt(session: Session, now: Date): string {
   return new Date(Math.max(now.getTime(), Date.parse(session.updatedAt) + 1)).toISOString();

@@ -79,9 +79,36 @@ export function applyAnswer(
   );
 }
 
-export function updateCheck(session: Session, turn: Turn, changedCheck: Check): Session {
-  const checks = turn.checks.map((check) => (check.id === changedCheck.id ? changedCheck : check));
-  return updateTurn(session, turn.id, { checks });
+export function updateCheck(session: Session, turnId: string, changedCheck: Check): Session {
+  const checks = session.turns
+    .find((turn) => turn.id === turnId)
+    ?.checks.map((check) => (check.id === changedCheck.id ? changedCheck : check));
+  return checks ? updateTurn(session, turnId, { checks }) : session;
+}
+
+export function countDoneChecks(turn: Turn): number {
+  return turn.checks.filter((check) => check.done).length;
+}
+
+/** Whether the session has evidence or ticked checks that no answer has considered yet. */
+export function hasUnsentWork(session: Session): boolean {
+  const lastAnswer = session.turns.findLast((turn) => turn.state === 'complete');
+  const doneCheckCount = lastAnswer ? countDoneChecks(lastAnswer) : 0;
+  return doneCheckCount > 0 || getPendingEvidence(session).length > 0;
+}
+
+/** Everything that the model wrote for `turn`, one line per item. */
+export function formatAnswerText(turn: Turn): string {
+  const lines = [
+    turn.rawText,
+    turn.likelyCause,
+    turn.safetyNote ?? '',
+    turn.calculation?.expression ?? '',
+    ...turn.checks.map((check) => check.text),
+    ...(turn.alternativeCauses ?? []).flatMap((item) => [item.cause, item.distinguishingSign]),
+    ...turn.followUps,
+  ];
+  return formatRawText(lines.filter(Boolean));
 }
 
 /** A turn that was `streaming` when the app stopped can never complete. */

@@ -1,7 +1,15 @@
+import { DRIVE_LABELS, EQUIPMENT_LABELS, KIND_LABELS } from './labels';
 import { compareByNewest, type Session, type UnitDetails } from './session';
 import { foldText, joinLabels } from './text';
 
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 3;
+
+export const EMPTY_UNIT_FIELDS: Omit<UnitDetails, 'equipmentType'> = {
+  siteName: null,
+  equipmentLabel: null,
+  driveType: null,
+  controllerModel: null,
+};
 
 function normalizeName(name: string | null | undefined): string {
   return foldText(name ?? '').replace(/\s+/g, '');
@@ -22,7 +30,18 @@ export function formatUnitName(unit: UnitDetails): string {
   return joinLabels(unit.siteName, unit.equipmentLabel);
 }
 
-export function getUnitDetails(unit: UnitDetails): UnitDetails {
+/** The drive type and the controller, or an empty string. */
+export function formatUnitEquipment({ driveType, controllerModel }: UnitDetails): string {
+  return joinLabels(driveType && DRIVE_LABELS[driveType], controllerModel);
+}
+
+/** "Elevator · Harbor Tower · Car 2", with the kind when it is not a diagnosis. */
+export function formatSessionSubtitle(session: Session): string {
+  const kindLabel = session.kind === 'diagnose' ? null : KIND_LABELS[session.kind];
+  return joinLabels(EQUIPMENT_LABELS[session.equipmentType], kindLabel, formatUnitName(session));
+}
+
+function getUnitDetails(unit: UnitDetails): UnitDetails {
   const { equipmentType, siteName, equipmentLabel, driveType, controllerModel } = unit;
   return { equipmentType, siteName, equipmentLabel, driveType, controllerModel };
 }
@@ -57,14 +76,23 @@ export function listKnownUnits(sessions: Session[]): UnitDetails[] {
   return [...unitsByKey.values()];
 }
 
+function isFilledIn(typedUnit: UnitDetails, knownUnit: UnitDetails): boolean {
+  return (
+    getUnitKey(typedUnit) === getUnitKey(knownUnit) &&
+    formatUnitEquipment(typedUnit) === formatUnitEquipment(knownUnit)
+  );
+}
+
+/** The known units whose names contain what is typed. None once the form holds one in full. */
 export function suggestUnits(knownUnits: UnitDetails[], typedUnit: UnitDetails): UnitDetails[] {
   const site = normalizeName(typedUnit.siteName);
   const label = normalizeName(typedUnit.equipmentLabel);
-  return knownUnits
-    .filter(
-      (unit) =>
-        normalizeName(unit.siteName).includes(site) &&
-        normalizeName(unit.equipmentLabel).includes(label),
-    )
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const matches = knownUnits.filter(
+    (unit) =>
+      normalizeName(unit.siteName).includes(site) &&
+      normalizeName(unit.equipmentLabel).includes(label),
+  );
+  return matches.some((unit) => isFilledIn(typedUnit, unit))
+    ? []
+    : matches.slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -4,11 +4,13 @@ import type { Stores } from '@/stores/createStores';
 
 import { useAppContext } from './useAppContext';
 
+type States = { [Name in keyof Stores]: ExtractState<Stores[Name]> };
+
 /** Subscribes to the part of the named store that `selector` returns. */
-export function useAppStore<Name extends keyof Stores, Selected>(
+export function useAppStore<Name extends keyof States, Selected>(
   name: Name,
-  selector: (state: ExtractState<Stores[Name]>) => Selected,
+  selector: (state: States[Name]) => Selected,
 ): Selected {
-  const store = useAppContext().stores[name] as StoreApi<ExtractState<Stores[Name]>>;
-  return useStore(store, selector);
+  const stores: { [Key in keyof States]: StoreApi<States[Key]> } = useAppContext().stores;
+  return useStore<StoreApi<States[Name]>, Selected>(stores[name], selector);
 }

@@ -1,4 +1,4 @@
-import { ApiError } from '@/api/errors';
+import { ApiError, hasErrorCode } from '@/api/errors';
 import { getEntitlement } from '@/domain/entitlement';
 
 import { useAppContext } from './useAppContext';
@@ -9,15 +9,21 @@ import { useVisitScreen } from './useVisitScreen';
  * It first shows whichever of the consent screen, Sign-in and the Paywall is needed.
  */
 export function useAssistantAccess(): () => Promise<boolean> {
-  const { settings, account } = useAppContext().stores;
+  const { settings, account, turn } = useAppContext().stores;
   const visitScreen = useVisitScreen();
 
   const hasConsent = (): boolean => settings.getState().aiConsent === 'granted';
   const isTokenUsable = (): boolean => !account.getState().user || !!account.getState().token;
-  const isEntitled = (): boolean => getEntitlement(account.getState(), new Date()) !== 'none';
+  const wasPaymentRequired = (): boolean => hasErrorCode(turn.getState().error, 'payment_required');
 
-  /** A renewal may have happened since the cached user was fetched. */
-  async function refreshFormerSubscriber(): Promise<void> {
+  /** After a 402, the device's own record of the free diagnosis no longer counts. */
+  function isEntitled(): boolean {
+    const entitlement = getEntitlement(account.getState(), new Date());
+    return entitlement === 'pro' || (entitlement === 'free' && !wasPaymentRequired());
+  }
+
+  /** A renewal or a refund may have happened since the cached user was fetched. */
+  async function refreshSubscriber(): Promise<void> {
     const { user, refreshUser } = account.getState();
     if (!user?.proExpiresAt) return;
     try {
@@ -35,7 +41,7 @@ export function useAssistantAccess(): () => Promise<boolean> {
     if (!isTokenUsable()) await visitScreen('/sign-in');
     if (!isTokenUsable()) return false;
 
-    if (!isEntitled()) await refreshFormerSubscriber();
+    if (!isEntitled() || wasPaymentRequired()) await refreshSubscriber();
     if (!isEntitled()) await visitScreen('/paywall');
     return isEntitled();
   };

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-interface ExclusiveAction<Arguments extends unknown[]> {
+export interface ExclusiveAction<Arguments extends unknown[]> {
   run: (...args: Arguments) => Promise<void>;
   isRunning: boolean;
 }

@@ -11,12 +11,14 @@ import { evidenceKindSchema, requestKindSchema, unitDetailsSchema } from './stor
 
 const sessionDraftSchema = z.object({
   question: z.string(),
+  feedbackComment: z.string(),
   evidence: z.object({
     kind: evidenceKindSchema,
     note: z.string(),
     name: z.string(),
     valueText: z.string(),
     unit: z.enum(MEASUREMENT_UNITS).nullable(),
+    followUpQuestion: z.string().nullable(),
   }) satisfies z.ZodType<EvidenceDraft>,
 });
 
@@ -24,6 +26,8 @@ const draftsSchema = z.object({
   kind: requestKindSchema,
   question: z.string(),
   unit: unitDetailsSchema,
+  /** The Log a job form. */
+  job: z.object({ title: z.string(), unit: unitDetailsSchema }),
   /** What is typed in a session's sheets and not yet submitted, by session ID. */
   sessionDrafts: z.record(z.string(), sessionDraftSchema),
 });
@@ -31,21 +35,26 @@ const draftsSchema = z.object({
 type Drafts = z.infer<typeof draftsSchema>;
 export type SessionDraft = z.infer<typeof sessionDraftSchema>;
 
-export const EMPTY_SESSION_DRAFT: SessionDraft = { question: '', evidence: EMPTY_EVIDENCE_DRAFT };
+export const EMPTY_SESSION_DRAFT: SessionDraft = {
+  question: '',
+  feedbackComment: '',
+  evidence: EMPTY_EVIDENCE_DRAFT,
+};
 
-/** Typed text that survives a closed sheet and a restart: the Console's, and each session's. */
+/** Typed text that survives a closed sheet and a restart. */
 export interface DraftsState extends Drafts {
   loadDrafts(): Promise<void>;
   updateConsole(changes: Partial<Pick<Drafts, 'kind' | 'question' | 'unit'>>): void;
   updateConsoleUnit(changes: Partial<UnitDetails>): void;
   /** Clears the question and the unit, and keeps the equipment type and the kind. */
   clearConsole(): void;
+  updateJob(changes: Partial<Drafts['job']>): void;
   updateSessionDraft(sessionId: string, changes: Partial<SessionDraft>): void;
   removeSessionDraft(sessionId: string): void;
 }
 
-function isEmptyDraft({ question, evidence }: SessionDraft): boolean {
-  return question === '' && evidence === EMPTY_EVIDENCE_DRAFT;
+function isEmptyDraft({ question, feedbackComment, evidence }: SessionDraft): boolean {
+  return question === '' && feedbackComment === '' && evidence === EMPTY_EVIDENCE_DRAFT;
 }
 
 export function createDraftsStore({ storage }: StoreDependencies): StoreApi<DraftsState> {
@@ -53,12 +62,14 @@ export function createDraftsStore({ storage }: StoreDependencies): StoreApi<Draf
     kind: 'diagnose',
     question: '',
     unit: { equipmentType: 'elevator' },
+    job: { title: '', unit: { equipmentType: 'elevator' } },
     sessionDrafts: {},
 
     loadDrafts: () => persistStore(store, storage, 'drafts', draftsSchema),
     updateConsole: (changes) => set(changes),
     updateConsoleUnit: (changes) => set({ unit: changeUnit(get().unit, changes) }),
     clearConsole: () => set({ question: '', unit: { equipmentType: get().unit.equipmentType } }),
+    updateJob: (changes) => set({ job: { ...get().job, ...changes } }),
 
     updateSessionDraft: (sessionId, changes) => {
       const { [sessionId]: previousDraft, ...otherDrafts } = get().sessionDrafts;

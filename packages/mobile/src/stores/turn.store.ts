@@ -72,7 +72,7 @@ export function createTurnStore(
       updateSession(sessionId, (current) => updateTurn(current, turn.id, changes));
 
     const { sessions } = logbook.getState();
-    const visits = findEarlierVisits(sessions.values(), session, new Date(session.createdAt));
+    const visits = findEarlierVisits(sessions.values(), session, session.createdAt);
     const body = createTurnRequest(session, turn, visits);
     try {
       const answer = await streamTurn(apiClient, body, {

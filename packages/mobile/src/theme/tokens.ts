@@ -11,6 +11,8 @@ export const sizes = {
   illustration: 64,
   tabBar: 60,
   multilineField: 88,
+  /** Below this window width, toolbars drop optional icons. */
+  narrowWindow: 380,
 } as const;
 
 export const iconSizes = { xs: 14, sm: 18, md: 22, lg: 28, xl: 34 } as const;

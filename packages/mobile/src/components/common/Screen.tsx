@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode, RefObject } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/useTheme';
 import { borderWidths, spacing } from '@/theme/tokens';
 
+import { FormScrollView } from './FormScrollView';
 import { StorageErrorBanner } from './StorageErrorBanner';
 
 interface ScreenProps {
@@ -18,7 +19,7 @@ interface ScreenProps {
   isTab?: boolean;
   /** Set to false when `children` bring their own scrolling list. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -50,18 +51,15 @@ export function Screen({
       {header ?? <View style={{ height: insets.top }} />}
       <StorageErrorBanner />
       {isScrollable ? (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+        <FormScrollView
+          scrollRef={scrollRef}
           contentContainerStyle={[
             styles.content,
             !footer && { paddingBottom: spacing.lg + bottomInset },
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
@@ -82,6 +80,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,17 +9,20 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useTheme } from '@/hooks/useTheme';
 import { BAR_MAX_FONT_SCALE, radius, spacing } from '@/theme/tokens';
 
+import { FormScrollView } from './FormScrollView';
 import { StorageErrorBanner } from './StorageErrorBanner';
 
 interface SheetProps {
   title: string;
+  /** A full-width strip under the title. */
+  banner?: ReactNode;
   /** The primary actions. They stay above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet: the content of a route that the root layout presents as a transparent modal. */
-export function Sheet({ title, footer, children }: SheetProps): ReactElement {
+export function Sheet({ title, banner, footer, children }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
@@ -53,10 +56,9 @@ export function Sheet({ title, footer, children }: SheetProps): ReactElement {
           </Text>
           <IconButton icon="close" label="Close" color="textSecondary" onPress={goBack} />
         </Row>
+        {banner}
         <StorageErrorBanner />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

@@ -7,7 +7,14 @@ import { Touchable } from '@/components/ui/Touchable';
 import { EQUIPMENT_LABELS } from '@/domain/labels';
 import type { EquipmentType } from '@/domain/session';
 import { useTheme } from '@/hooks/useTheme';
-import { BAR_MAX_FONT_SCALE, borderWidths, iconSizes, radius, shadows, spacing } from '@/theme/tokens';
+import {
+  BAR_MAX_FONT_SCALE,
+  borderWidths,
+  iconSizes,
+  radius,
+  shadows,
+  spacing,
+} from '@/theme/tokens';
 
 import { EquipmentIcon } from './EquipmentIcon';
 
@@ -43,7 +50,11 @@ export function EquipmentPicker({ value, onChange }: EquipmentPickerProps): Reac
                 : { backgroundColor: colors.surface, borderColor: colors.surface },
             ]}
           >
-            <EquipmentIcon equipmentType={equipmentType} size={iconSizes.xl} color={colors[contentColor]} />
+            <EquipmentIcon
+              equipmentType={equipmentType}
+              size={iconSizes.xl}
+              color={colors[contentColor]}
+            />
             <Text variant="label" color={contentColor} isCentered>
               {EQUIPMENT_LABELS[equipmentType]}
             </Text>

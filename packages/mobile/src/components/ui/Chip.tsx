@@ -17,6 +17,7 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** When defined, the chip is one option of a radio group. */
   isSelected?: boolean;
+  numberOfLines?: number;
 }
 
 export function Chip({
@@ -24,6 +25,7 @@ export function Chip({
   tone = 'neutral',
   icon,
   isSelected,
+  numberOfLines,
   style,
   ...props
 }: ChipProps): ReactElement {
@@ -38,7 +40,7 @@ export function Chip({
       {...props}
     >
       {icon && <Icon name={icon} size="sm" color={content} />}
-      <Text variant="label" color={content}>
+      <Text variant="label" color={content} numberOfLines={numberOfLines}>
         {label}
       </Text>
     </Touchable>

@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   icon?: IconName;
   /** A control or value at the end of the row. */
   accessory?: ReactNode;
@@ -20,6 +21,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   accessory,
   onPress,
@@ -31,7 +33,7 @@ export function ListRow({
       <View style={styles.text}>
         <Text>{title}</Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

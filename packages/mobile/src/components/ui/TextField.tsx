@@ -2,11 +2,11 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { sanitizeText } from '@/domain/text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { borderWidths, radius, sizes, spacing, typography } from '@/theme/tokens';
 
 import { Column } from './Column';
+import { FieldError } from './FieldError';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -37,7 +37,6 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  useAnnouncement(error);
   const validBorderColor = isFocused ? colors.primary : colors.border;
   const borderColor = error ? colors.danger : validBorderColor;
 
@@ -77,11 +76,7 @@ export function TextField({
         </Row>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-      {error && (
-        <Text variant="label" color="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      <FieldError error={error} />
     </Column>
   );
 }

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Column } from '@/components/ui/Column';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { TextField } from '@/components/ui/TextField';
+import { STATUS_LABELS } from '@/domain/labels';
+import type { StatusFilter } from '@/domain/search';
+import { spacing } from '@/theme/tokens';
+
+const FILTER_LABELS: Record<StatusFilter, string> = { all: 'All', ...STATUS_LABELS };
+
+interface LogbookFiltersProps {
+  query: string;
+  status: StatusFilter;
+  onChangeQuery: (query: string) => void;
+  onChangeStatus: (status: StatusFilter) => void;
+}
+
+export function LogbookFilters({
+  query,
+  status,
+  onChangeQuery,
+  onChangeStatus,
+}: LogbookFiltersProps): ReactElement {
+  return (
+    <Column>
+      <TextField
+        label="Search the logbook"
+        isLabelHidden
+        placeholder="Search symptoms, sites and fixes"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        value={query}
+        onChangeText={onChangeQuery}
+        leading={<Icon name="search" color="textMuted" />}
+        trailing={
+          query !== '' && (
+            <IconButton
+              icon="close-circle"
+              label="Clear search"
+              color="textMuted"
+              onPress={() => onChangeQuery('')}
+              style={styles.clear}
+            />
+          )
+        }
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipStrip}
+      >
+        <Row role="radiogroup" aria-label="Status" style={styles.chips}>
+          {(Object.keys(FILTER_LABELS) as StatusFilter[]).map((option) => (
+            <Chip
+              key={option}
+              label={FILTER_LABELS[option]}
+              isSelected={option === status}
+              onPress={() => onChangeStatus(option)}
+            />
+          ))}
+        </Row>
+      </ScrollView>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  clear: { marginRight: -spacing.md },
+  chipStrip: { marginHorizontal: -spacing.lg },
+  chips: { paddingHorizontal: spacing.lg },
+});
