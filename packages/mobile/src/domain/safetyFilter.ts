@@ -3,15 +3,20 @@ import rules from '@/api/generated/safety-rules.json';
 
 type Rewrite = [pattern: RegExp, replacement: string];
 
-const vocabularies: Record<string, string[]> = rules.vocabularies;
+const vocabularies: Record<string, { patterns: string[] }> = rules.vocabularies;
 
-function expandPattern(patterns: string[] | undefined): string {
-  if (!patterns) throw new Error('safety-rules.json refers to an undefined vocabulary');
+function expandPattern(patterns: string[]): string {
   const source = patterns
     .join('|')
     .replace(/ ~([0-9]+)/g, '(?: [^ .]+){0,$1}')
-    .replace(/<(\w+)>/g, (_match, name: string) => expandPattern(vocabularies[name]));
+    .replace(/<(\w+)>/g, (_match, name: string) => expandVocabulary(name));
   return `(?:${source})`;
+}
+
+function expandVocabulary(name: string): string {
+  const vocabulary = vocabularies[name];
+  if (!vocabulary) throw new Error(`safety-rules.json has no vocabulary named ${name}`);
+  return expandPattern(vocabulary.patterns);
 }
 
 function compilePattern(patterns: string[]): RegExp {
@@ -34,7 +39,10 @@ function compileFilter(): { rewrites: Rewrite[]; patterns: RegExp[] } {
   const tagRules = [...rules.tags, ...rules.request.exemptions];
   return {
     rewrites: [
-      ...rules.normalization.map((rule): Rewrite => [new RegExp(rule.pattern, 'g'), rule.replacement]),
+      ...rules.normalization.map((rule): Rewrite => [
+        new RegExp(rule.pattern, 'g'),
+        rule.replacement,
+      ]),
       ...rules.spellingKeywords.map(compileSpellingRule),
       ...tagRules.map((rule): Rewrite => [compilePattern(rule.patterns), ` ${rule.tag}`]),
     ],

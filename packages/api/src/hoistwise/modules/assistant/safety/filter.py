@@ -23,8 +23,12 @@ RULES = json.loads(Path(__file__).with_name("rules.json").read_text(encoding="ut
 
 def expand_pattern(patterns: list[str]) -> str:
     source = re.sub(r" ~([0-9]+)", r"(?: [^ .]+){0,\1}", "|".join(patterns))
-    source = re.sub(r"<(\w+)>", lambda match: expand_pattern(RULES["vocabularies"][match[1]]), source)
+    source = re.sub(r"<(\w+)>", lambda match: expand_vocabulary(match[1]), source)
     return f"(?:{source})"
+
+
+def expand_vocabulary(name: str) -> str:
+    return expand_pattern(RULES["vocabularies"][name]["patterns"])
 
 
 def compile_pattern(patterns: list[str]) -> re.Pattern[str]:
@@ -41,7 +45,8 @@ def compile_spelling_rule(word: str) -> Rewrite:
     for index in range(1, len(word)):
         prefix, letter, suffix = word[:index], word[index], word[index + 1 :]
         variants.append(f"{prefix}(?:[a-z]?{letter}?{suffix}|{suffix[:1]}{letter}{suffix[1:]})")
-    return compile_pattern([f"(?={word[0]})(?!<correct_word> )(?:{'|'.join(variants)})"]), f" {word}"
+    pattern = f"(?={word[0]})(?!<correct_word> )(?:{'|'.join(variants)})"
+    return compile_pattern([pattern]), f" {word}"
 
 
 SHARED_REWRITES = [
