@@ -61,7 +61,8 @@ export function subscribeToEvents(
       const event = parseEvent(data);
       if (event) onEvent(event);
     };
-    // A close event follows every error event.
+    // A close event follows every error event, and handles it.
+    socket.onerror = () => undefined;
     socket.onclose = ({ code }) => {
       scheduleReconnection();
       if (code === UNAUTHORIZED_CLOSE_CODE) onEvent('unauthorized');
