@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { WelcomeScreen } from '@/components/welcome/WelcomeScreen';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
-import { WelcomeScreen } from '@/components/welcome/WelcomeScreen';
-import { sizes, spacing, typography } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 const TABS = [
   { name: 'index', title: 'Console', icon: 'pulse' },
@@ -24,11 +25,7 @@ export default function TabsLayout(): ReactElement {
     <Tabs
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.primary,
-        tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: typography.captionStrong,
         tabBarStyle: {
           height: sizes.tabBar + insets.bottom,
           paddingTop: spacing.xxs,
@@ -44,6 +41,15 @@ export default function TabsLayout(): ReactElement {
           options={{
             title,
             tabBarAccessibilityLabel: title,
+            tabBarLabel: ({ focused }) => (
+              <Text
+                variant="captionStrong"
+                color={focused ? 'primary' : 'textMuted'}
+                allowFontScaling={false}
+              >
+                {title}
+              </Text>
+            ),
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}

@@ -7,7 +7,10 @@ export function formatResultValue(value: number): string {
   const options =
     Math.abs(value) >= 10 ** SIGNIFICANT_DIGIT_COUNT
       ? { maximumFractionDigits: 0 }
-      : { maximumSignificantDigits: SIGNIFICANT_DIGIT_COUNT };
+      : {
+          minimumSignificantDigits: SIGNIFICANT_DIGIT_COUNT,
+          maximumSignificantDigits: SIGNIFICANT_DIGIT_COUNT,
+        };
   return value.toLocaleString('en-US', { ...options, useGrouping: false });
 }
 

@@ -10,7 +10,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useLogbookGroups } from '@/hooks/useLogbookGroups';
 import { useLogbookRefresh } from '@/hooks/useLogbookRefresh';
 import { useTheme } from '@/hooks/useTheme';
-import { sizes, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 import { LogbookEmptyState } from './LogbookEmptyState';
 import { LogbookFilters } from './LogbookFilters';
@@ -88,11 +88,10 @@ export function LogbookList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The bottom padding lets the last row scroll clear of the Log a job button.
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.lg,
-    paddingBottom: sizes.primaryButton + spacing.xxl,
+    paddingBottom: spacing.lg,
   },
   header: { paddingTop: spacing.lg },
   groupTitle: { marginTop: spacing.lg, marginBottom: spacing.sm },

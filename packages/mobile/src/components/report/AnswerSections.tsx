@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Footnote } from '@/components/common/Footnote';
 import { HighlightCard } from '@/components/common/HighlightCard';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
@@ -10,15 +9,14 @@ import type { IconName } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { RepeatCallbackNotice } from '@/components/unit/RepeatCallbackNotice';
 import { formatWithheldChecks, KIND_TEXT, SECTION_HEADINGS } from '@/domain/labels';
 import type { RequestKind } from '@/domain/session';
-import { formatCount } from '@/domain/text';
 import { useEvidenceSheet } from '@/hooks/useEvidenceSheet';
 import { spacing } from '@/theme/tokens';
 
 import { CalculationResult } from './CalculationResult';
 import { CheckList } from './CheckList';
+import { HistoryNote } from './HistoryNote';
 import type { TurnProps } from './TurnProps';
 
 const KIND_ICONS: Record<RequestKind, IconName> = {
@@ -30,8 +28,7 @@ const KIND_ICONS: Record<RequestKind, IconName> = {
 /** The sections of a completed turn, likely cause first. */
 export function AnswerSections({ session, turn }: TurnProps): ReactElement {
   const openEvidenceSheet = useEvidenceSheet(session.id);
-  const { calculation, safetyNote, alternativeCauses, withheldCheckCount, historyVisitCount } =
-    turn;
+  const { calculation, safetyNote, alternativeCauses, withheldCheckCount } = turn;
   const hasResult = calculation && session.kind === 'calculate';
 
   return (
@@ -53,13 +50,7 @@ export function AnswerSections({ session, turn }: TurnProps): ReactElement {
           <CalculationResult calculation={calculation} />
         </HighlightCard>
       )}
-      {historyVisitCount ? (
-        <Footnote
-          icon="time-outline"
-          text={`This answer used ${formatCount(historyVisitCount, 'earlier visit')} to this unit.`}
-        />
-      ) : null}
-      {session.kind === 'diagnose' && <RepeatCallbackNotice unit={session} />}
+      <HistoryNote session={session} turn={turn} />
       {turn.checks.length > 0 && <CheckList session={session} turn={turn} />}
       {withheldCheckCount ? (
         <Notice icon="hand-left" message={formatWithheldChecks(withheldCheckCount)} />

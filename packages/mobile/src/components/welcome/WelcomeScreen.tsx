@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDrawingHeight } from '@/hooks/useDrawingHeight';
+import { spacing } from '@/theme/tokens';
 
 const STATEMENTS: { icon: IconName; title: string; detail: string }[] = [
   {
@@ -33,7 +34,7 @@ const STATEMENTS: { icon: IconName; title: string; detail: string }[] = [
 /** States the terms of the assistant and records the user's consent or refusal. */
 export function WelcomeScreen({ onAnswer }: { onAnswer?: () => void }): ReactElement {
   const updateSettings = useAppStore('settings', (state) => state.updateSettings);
-  const drawingHeight = useDrawingHeight(0.24);
+  const drawingHeight = useDrawingHeight(0.28);
 
   function saveConsent(aiConsent: 'granted' | 'declined'): void {
     updateSettings({ aiConsent });
@@ -59,7 +60,7 @@ export function WelcomeScreen({ onAnswer }: { onAnswer?: () => void }): ReactEle
         Welcome to Hoistwise
       </Text>
       {STATEMENTS.map(({ icon, title, detail }) => (
-        <Row key={title} gap="md" align="flex-start">
+        <Row key={title} gap="md" align="flex-start" style={{ marginTop: spacing.xs }}>
           <Icon name={icon} color="accent" />
           <Column gap="xxs" isFlexible>
             <Text variant="bodyStrong">{title}</Text>

@@ -1,0 +1,41 @@
+import { buildEvidence, buildSession, buildTurn } from '@/testing/sessions';
+
+import { getPendingEvidence } from './evidence';
+import { appendRefusedTurn, getCurrentQuestion, isUnsafeTurn, removeLastTurn } from './turns';
+
+const UNSAFE_TEXT = 'How do I jumper the door lock circuit?';
+
+test('unsafe pending evidence makes a turn unsafe', () => {
+  const session = buildSession({
+    turns: [buildTurn()],
+    evidence: [buildEvidence({ note: UNSAFE_TEXT })],
+  });
+  expect(isUnsafeTurn(session, 'Car stalls')).toBe(true);
+});
+
+test('a refusal keeps safe evidence pending for the next turn', () => {
+  const safeItem = buildEvidence();
+  const session = buildSession({
+    turns: [buildTurn()],
+    evidence: [buildEvidence({ note: UNSAFE_TEXT }), safeItem],
+  });
+  const refused = appendRefusedTurn(session, {
+    id: 'id',
+    question: 'Car stalls',
+    createdAt: session.createdAt,
+  });
+  expect(getPendingEvidence(refused).map(({ id }) => id)).toEqual([safeItem.id]);
+});
+
+test('removing a turn makes its evidence pending again', () => {
+  const session = buildSession({ turns: [buildTurn(), buildTurn()], evidence: [buildEvidence()] });
+  expect(getPendingEvidence(removeLastTurn(session))).toHaveLength(1);
+});
+
+test('the current question skips refused turns', () => {
+  const turns = [
+    buildTurn({ question: 'Car stalls' }),
+    buildTurn({ question: UNSAFE_TEXT, state: 'refused' }),
+  ];
+  expect(getCurrentQuestion(buildSession({ turns }))).toBe('Car stalls');
+});
