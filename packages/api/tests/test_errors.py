@@ -44,3 +44,15 @@ def test_unexpected_exception_does_not_reach_the_response(app):
 
     assert (response.status_code, response.json()["code"]) == (500, "internal_error")
     assert detail not in response.text
+
+
+@pytest.mark.parametrize("installation_id", ["", "not-a-uuid"])
+def test_invalid_installation_id_is_422(client, account, installation_id):
+    response = client.delete(
+        f"/sessions/{uuid4()}",
+        params={"updatedAt": "2027-01-10T07:00:00.000Z"},
+        headers={"X-Installation-Id": installation_id, **account.headers},
+    )
+
+    assert response.status_code == 422
+    assert "X-Installation-Id" in response.json()["message"]

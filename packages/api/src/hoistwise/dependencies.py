@@ -4,13 +4,20 @@ from ipaddress import IPv6Address, IPv6Network, ip_address
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Header
+from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from fastapi.security import APIKeyHeader
 
 from hoistwise.config import Settings
+from hoistwise.errors import InvalidRequestError
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 UNKNOWN_ADDRESS = "unknown"
+
+# As a security scheme, the header is not a parameter that every generated client call must pass.
+installation_header = APIKeyHeader(
+    name="X-Installation-Id", scheme_name="InstallationId", auto_error=False
+)
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:
@@ -18,8 +25,11 @@ async def get_settings(connection: HTTPConnection) -> Settings:
     return settings
 
 
-async def get_installation_id(x_installation_id: Annotated[UUID, Header()]) -> UUID:
-    return x_installation_id
+async def get_installation_id(value: Annotated[str | None, Depends(installation_header)]) -> UUID:
+    try:
+        return UUID(value or "")
+    except ValueError as error:
+        raise InvalidRequestError("The X-Installation-Id header must be a UUID.") from error
 
 
 async def get_client_address(connection: HTTPConnection) -> str:

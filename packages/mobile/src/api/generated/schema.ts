@@ -943,9 +943,7 @@ export interface operations {
     stream_turn: {
         parameters: {
             query?: never;
-            header: {
-                "x-installation-id": string;
-            };
+            header?: never;
             path?: never;
             cookie?: never;
         };
@@ -978,9 +976,7 @@ export interface operations {
     transcribe_audio: {
         parameters: {
             query?: never;
-            header: {
-                "x-installation-id": string;
-            };
+            header?: never;
             path?: never;
             cookie?: never;
         };
@@ -1013,9 +1009,7 @@ export interface operations {
     submit_feedback: {
         parameters: {
             query?: never;
-            header: {
-                "x-installation-id": string;
-            };
+            header?: never;
             path?: never;
             cookie?: never;
         };
@@ -1077,9 +1071,7 @@ export interface operations {
     put_session: {
         parameters: {
             query?: never;
-            header: {
-                "x-installation-id": string;
-            };
+            header?: never;
             path: {
                 id: string;
             };
@@ -1117,9 +1109,7 @@ export interface operations {
                 updatedAt: string;
                 revision?: number | null;
             };
-            header: {
-                "x-installation-id": string;
-            };
+            header?: never;
             path: {
                 id: string;
             };
