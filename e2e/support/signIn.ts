@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { readSignInCode } from '../../dev/stack/accounts';
 import type { Backend } from '../../dev/stack/backend';
+import { openTab } from './session';
 
 /** On the open Sign-in screen, submits `email` and returns the code from the SMTP sink. */
 export async function requestSignInCode(
@@ -23,7 +24,7 @@ export async function completeSignIn(page: Page, backend: Backend, email: string
 }
 
 export async function openSignIn(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: /^Sign in/ }).click();
 }
 

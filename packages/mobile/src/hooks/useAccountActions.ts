@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { getErrorMessage } from '@/api/errorMessages';
+import { hasUnsyncedChange } from '@/domain/sync';
 import { formatCount } from '@/domain/text';
 import type { Confirmation } from '@/services/confirmDialog';
 
@@ -38,9 +39,8 @@ export function useAccountActions(): AccountActions {
   const signOutAction = useExclusiveAction(async () => {
     stores.turn.getState().cancelTurn();
     await stores.sync.getState().syncNow();
-    const pendingCount = [...stores.logbook.getState().sessions.values()].filter(
-      ({ syncState }) => syncState !== 'synced',
-    ).length;
+    const { sessions } = stores.logbook.getState();
+    const pendingCount = [...sessions.values()].filter(hasUnsyncedChange).length;
     const isConfirmed =
       pendingCount === 0 ||
       (await services.confirmDialog.requestConfirmation(createSignOutConfirmation(pendingCount)));

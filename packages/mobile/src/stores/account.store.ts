@@ -29,6 +29,8 @@ const accountSchema = z.object({
 export interface AccountState extends z.infer<typeof accountSchema> {
   /** Null while `user` is set means that the server refused the token. */
   token: string | null;
+  /** The refusal happened since launch, and the user has not signed in again. */
+  wasTokenRefused: boolean;
   /** Restores the account, then starts loading its logbook without waiting for it. */
   loadAccount(): Promise<void>;
   /** Resolves once the account's logbook is open. Rejects with an ApiError. */
@@ -41,6 +43,8 @@ export interface AccountState extends z.infer<typeof accountSchema> {
   refreshUser(): Promise<void>;
   setUser(user: User): void;
   markFreeDiagnosisUsed(): void;
+  /** Records an HTTP 402: the server sees neither Pro nor a free turn, whatever is cached. */
+  markPaymentRequired(): void;
 }
 
 export function selectIsSignInExpired({ user, token }: AccountState): boolean {
@@ -77,7 +81,7 @@ export function createAccountStore(
 
   function discardRefusedToken(): void {
     const { user } = store.getState();
-    store.setState({ token: null });
+    store.setState({ token: null, wasTokenRefused: true });
     if (user) void removeToken(user.id);
   }
 
@@ -86,6 +90,7 @@ export function createAccountStore(
     freeDiagnosisUsed: false,
     user: null,
     token: null,
+    wasTokenRefused: false,
 
     loadAccount: async () => {
       await persistStore(store, storage, 'account', accountSchema);
@@ -99,7 +104,7 @@ export function createAccountStore(
     signIn: async (credentials) => {
       const { user, token } = await verifyCode(apiClient, credentials);
       await writeToken(user.id, token);
-      set({ user, token });
+      set({ user, token, wasTokenRefused: false });
       get().setUser(user);
       if (get().freeDiagnosisUsed && !user.freeDiagnosisUsed) refreshUserInBackground();
       await logbook.getState().openLogbook(user.id);
@@ -136,6 +141,12 @@ export function createAccountStore(
     markFreeDiagnosisUsed: () => {
       set({ freeDiagnosisUsed: true });
       if (!get().user?.freeDiagnosisUsed) refreshUserInBackground();
+    },
+
+    markPaymentRequired: () => {
+      const { user, setUser, markFreeDiagnosisUsed } = get();
+      if (user) setUser({ ...user, proActive: false });
+      markFreeDiagnosisUsed();
     },
   }));
 

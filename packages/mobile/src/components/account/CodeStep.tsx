@@ -42,7 +42,12 @@ export function CodeStep({ form, sentCode }: CodeStepProps): ReactElement {
   );
 
   return (
-    <SignInLayout title="Check your email" description={description} footer={footer}>
+    <SignInLayout
+      icon="mail-unread"
+      title="Check your email"
+      description={description}
+      footer={footer}
+    >
       {!form.needsNewCode && (
         <CodeField code={form.code} hasError={!!form.errorMessage} onChangeText={form.changeCode} />
       )}

@@ -17,6 +17,7 @@ export function EmailStep({ form }: { form: SignInForm }): ReactElement {
 
   return (
     <SignInLayout
+      icon="cloud-done"
       title={isExpired ? 'Sign in again' : 'Sign in'}
       description={
         isExpired

@@ -1,25 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IndigoScreen } from '@/components/common/IndigoScreen';
 import { Notice } from '@/components/common/Notice';
 import { Column } from '@/components/ui/Column';
+import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
 import { spacing } from '@/theme/tokens';
 
+/** On a shorter screen the icon would push the field under the keyboard. */
+const ICON_MIN_WINDOW_HEIGHT = 700;
+
 interface SignInLayoutProps {
+  icon: IconName;
   title: string;
   description: string;
   footer: ReactNode;
   children: ReactNode;
 }
 
-/** The frame of both steps. It is compact, so that the field fits above a small phone's keyboard. */
 export function SignInLayout({
+  icon,
   title,
   description,
   footer,
@@ -27,14 +33,18 @@ export function SignInLayout({
 }: SignInLayoutProps): ReactElement {
   const goBack = useGoBack();
   const isOnline = useAppStore('device', (state) => state.isOnline);
+  const hasIcon = useWindowDimensions().height >= ICON_MIN_WINDOW_HEIGHT;
 
   return (
     <IndigoScreen footer={footer}>
       <Column gap="xs">
-        <Row justify="space-between">
-          <Text variant="title" role="heading">
-            {title}
-          </Text>
+        <Row align={hasIcon ? 'flex-start' : 'center'}>
+          <Column gap="lg" isFlexible>
+            {hasIcon && <IconTile icon={icon} tone="accent" size="lg" />}
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+          </Column>
           <IconButton icon="close" label="Close" onPress={goBack} style={styles.closeButton} />
         </Row>
         <Text color="textSecondary">{description}</Text>
