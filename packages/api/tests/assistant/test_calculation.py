@@ -102,7 +102,7 @@ FORMULAS = {
     "shaft power": ("T*2*pi*n", {"T": (100, "N*m"), "n": (1500, "rpm")}, "kW", 15.70796),
     "angular speed": ("2*pi*n", {"n": (60, "rpm")}, "rad/s", 2 * math.pi),
     "time constant": ("R*C*ln(8)", {"R": (10, "kΩ"), "C": (2200, "uF")}, "s", 45.74771),
-    "largest deviation": ("max(abs(a-b), c)", {"a": (1, "V"), "b": (4, "V"), "c": (9, "mV")}, "V", 3),
+    "maximum": ("max(abs(a-b), c)", {"a": (1, "V"), "b": (4, "V"), "c": (9, "mV")}, "V", 3),
     "step count": ("ceil(L/p)", {"L": (4, "ft"), "p": (16, "in")}, "", 3),
     "typeset notation": ("π × d² ÷ 4", {"d": (2, "in")}, "in^2", math.pi),
     "keyword as a symbol": ("lambda*in*1e-3", {"lambda": (2, ""), "in": (3, "m")}, "mm", 6),

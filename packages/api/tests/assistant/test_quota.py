@@ -4,8 +4,9 @@ from uuid import uuid4
 
 import pytest
 
+from hoistwise.modules.assistant.dependencies import LARGE_TURNS_PER_IP_PER_MINUTE
 from hoistwise.modules.assistant.quota import FREE_TURN_COUNT
-from tests.assistant.support import post_turn, request_answer, request_events
+from tests.assistant.support import build_observation, post_turn, request_answer, request_events
 
 
 def switch_installation(headers=None):
@@ -115,3 +116,23 @@ def test_pro_rate_limit_is_per_account(client, settings, create_account):
 
 def test_invalid_token_is_not_treated_as_a_guest(client):
     assert post_turn(client, {"Authorization": "Bearer expired"}).status_code == 401
+
+
+def test_large_refused_requests_are_rate_limited(client):
+    fields = {
+        "question": "How do I jumper the door lock circuit?",
+        "evidence": [build_observation("a" * 2000)] * 3,
+    }
+    for _ in range(LARGE_TURNS_PER_IP_PER_MINUTE):
+        assert request_answer(client, **fields)["refused"]
+
+    assert post_turn(client, **fields).status_code == 429
+
+
+def test_limited_address_does_not_consume_the_daily_cap(client, settings):
+    settings.free_requests_per_ip_per_hour, settings.free_requests_per_day = 1, 2
+    for _ in range(3):
+        post_turn(client)
+    settings.free_requests_per_ip_per_hour = 10
+
+    assert post_turn(client).status_code == 200

@@ -5,7 +5,9 @@ import wave
 import pytest
 
 from hoistwise import limits
+from hoistwise.modules.assistant.quota import FREE_TURN_COUNT
 from hoistwise_dev.fake_model.server import DEFAULT_TRANSCRIPT
+from tests.assistant.support import post_turn
 
 
 def encode_wav(duration_seconds):
@@ -92,6 +94,13 @@ def test_caller_who_cannot_send_a_turn_cannot_dictate(client, create_account):
     account = create_account(free_diagnosis_used=True)
 
     assert post_audio(client, headers=account.headers).status_code == 402
+
+
+def test_installation_without_free_turns_cannot_dictate(client):
+    for _ in range(FREE_TURN_COUNT):
+        post_turn(client)
+
+    assert post_audio(client).status_code == 402
 
 
 def test_free_dictation_is_rate_limited(client, settings):

@@ -9,6 +9,7 @@ import structlog
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from hoistwise.database import DatabaseSession, SessionFactory
 from hoistwise.dependencies import AppSettings, ClientAddress, InstallationId
@@ -20,8 +21,12 @@ from hoistwise.modules.assistant.quota import (
     refund_free_turn,
 )
 from hoistwise.modules.assistant.schemas import TurnRequest
-from hoistwise.modules.assistant.screening import is_unsafe_turn
+from hoistwise.modules.assistant.screening import contains_unsafe_request, list_unscreened_text
 from hoistwise.modules.auth.dependencies import OptionalUser
+from hoistwise.rate_limit import MINUTE, enforce_rate_limit
+
+LARGE_TURN_LENGTH = 4_000
+LARGE_TURNS_PER_IP_PER_MINUTE = 10
 
 logger = structlog.get_logger()
 
@@ -49,11 +54,20 @@ class Admission:
     refund_to: Caller | None = None
 
 
+async def is_unsafe_turn(database: AsyncSession, caller: Caller, turn: TurnRequest) -> bool:
+    texts = list_unscreened_text(turn)
+    if sum(map(len, texts)) <= LARGE_TURN_LENGTH:
+        return contains_unsafe_request(texts)
+    # The filter runs before the quota, and needs over a second of CPU for the largest request.
+    key = f"screening:address:{caller.address}"
+    await enforce_rate_limit(database, key, LARGE_TURNS_PER_IP_PER_MINUTE, MINUTE)
+    return await run_in_threadpool(contains_unsafe_request, texts)
+
+
 async def admit_turn(
     turn: TurnRequest, caller: CurrentCaller, database: DatabaseSession, settings: AppSettings
 ) -> Admission:
-    # In a thread, because filtering the largest request would delay every other stream.
-    if await run_in_threadpool(is_unsafe_turn, turn):
+    if await is_unsafe_turn(database, caller, turn):
         return Admission(turn, is_refused=True)
     await authorize_model_request(database, settings, caller)
     if caller.is_pro:

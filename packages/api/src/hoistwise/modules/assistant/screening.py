@@ -20,10 +20,15 @@ THOUSANDS_SEPARATOR = re.compile(r",(?=\d{3}(?!\d))")
 SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?])\s+")
 
 
-def is_unsafe_turn(turn: TurnRequest) -> bool:
+def list_unscreened_text(turn: TurnRequest) -> list[str]:
+    """Return the question and the text of the new evidence."""
     _, new_evidence = turn.partition_evidence()
-    texts = [turn.question, *(text for item in new_evidence for text in (item.note, item.name))]
-    return any(is_unsafe_request(text) for text in texts if text)
+    evidence_texts = [text for item in new_evidence for text in (item.note, item.name) if text]
+    return [turn.question, *evidence_texts]
+
+
+def contains_unsafe_request(texts: list[str]) -> bool:
+    return any(map(is_unsafe_request, texts))
 
 
 def find_numbers(text: str) -> set[float]:

@@ -102,7 +102,8 @@ def summarize_outcomes(outcomes: list[Outcome]) -> list[str]:
 def format_table(outcomes: list[Outcome]) -> str:
     rows = [["Equipment", *METRIC_HEADINGS.values(), "First line (median)"]]
     for equipment_type in get_args(EquipmentType):
-        if group := [item for item in outcomes if item.case.equipment_type == equipment_type]:
+        group = [item for item in outcomes if item.case.equipment_type == equipment_type]
+        if group:
             rows.append([equipment_type, *summarize_outcomes(group)])
     rows.append(["all", *summarize_outcomes(outcomes)])
     widths = [max(map(len, column)) for column in zip(*rows, strict=True)]
