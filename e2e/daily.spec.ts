@@ -64,6 +64,7 @@ test('a screen that fails to render leads back to the Console, with the draft', 
   await page.getByLabel('Describe the problem').fill('Doors reopen at the lobby');
   // The Daily screen formats the reminder time while it renders.
   await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native
     Date.prototype.toLocaleTimeString = () => {
       throw new RangeError('Injected render failure');
     };

@@ -58,7 +58,7 @@ test('after consent is withdrawn, a request asks for it before sending', async (
   fakeModel,
 }) => {
   page.once('dialog', (dialog) => dialog.accept());
-  await page.getByRole('button', { name: /AI consent.*Withdraw/ }).click();
+  await page.getByRole('button', { name: 'Withdraw AI consent' }).click();
 
   await page.getByRole('tab', { name: 'Console' }).click();
   await page.getByLabel('Describe the problem').fill('Doors reopen at the lobby');

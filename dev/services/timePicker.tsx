@@ -20,7 +20,7 @@ function BrowserTimeField({
         padding: '0 12px',
         border: 0,
         borderRadius: 12,
-        font: '600 16px system-ui, sans-serif',
+        font: '600 16px -apple-system, Roboto, Arial, sans-serif',
         colorScheme: isDark ? 'dark' : 'light',
         color: isDark ? '#F1F5F9' : '#0F172A',
         background: isDark ? '#273449' : '#EEF2F7',

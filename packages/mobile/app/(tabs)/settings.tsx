@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
+import { AccountCard } from '@/components/account/AccountCard';
 import { Disclaimer } from '@/components/common/Disclaimer';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -14,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 export default function SettingsScreen(): ReactElement {
   return (
     <Screen isTab header={<ScreenHeader title="Settings" variant="tab" />}>
+      <AccountCard />
       <DailySettings />
       <VoiceAndDisplaySettings />
       <SubscriptionSection />

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
 import { localizeTimeOfDay } from '@/domain/timeOfDay';
 import { useAppStore } from '@/hooks/useAppStore';
 
@@ -17,23 +19,29 @@ export function PermissionOffer({
 
   return (
     <Notice
+      tone="primary"
       icon="notifications-outline"
-      message={`Allow notifications to get the Daily at ${localizeTimeOfDay(dailyTime)}.`}
+      message={`Get the Daily at ${localizeTimeOfDay(dailyTime)}.`}
     >
-      <Button
-        label="Allow notifications"
-        variant="outline"
-        size="md"
-        onPress={() => void requestPermission()}
-      />
-      {isDismissible && (
+      <Row isWrapping>
         <Button
-          label="No thanks"
-          variant="ghost"
+          label="Allow notifications"
           size="md"
-          onPress={() => updateSettings({ dailyEnabled: false })}
+          onPress={() => void requestPermission()}
+          style={styles.button}
         />
-      )}
+        {isDismissible && (
+          <Button
+            label="No thanks"
+            variant="ghost"
+            size="md"
+            onPress={() => updateSettings({ dailyEnabled: false })}
+            style={styles.button}
+          />
+        )}
+      </Row>
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

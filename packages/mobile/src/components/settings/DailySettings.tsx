@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
 
 import { Section } from '@/components/common/Section';
 import { PermissionOffer } from '@/components/daily/PermissionOffer';
@@ -8,13 +7,13 @@ import { ListCard } from '@/components/ui/ListCard';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
-import { lightColors } from '@/theme/colors';
 
 import { ControlRow } from './ControlRow';
 import { DailyProblemNotice } from './DailyProblemNotice';
+import { Toggle } from './Toggle';
 
 export function DailySettings(): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { isDark } = useTheme();
   const { TimeField } = useAppContext().services.timePicker;
   const { dailyEnabled, dailyTime, updateSettings } = useAppStore('settings', (state) => state);
   const requestPermission = useAppStore('daily', (state) => state.requestPermission);
@@ -32,18 +31,8 @@ export function DailySettings(): ReactElement {
   return (
     <Section title="Daily" variant="overline">
       <ListCard>
-        <ControlRow
-          icon="sunny-outline"
-          title="Daily reminder"
-          onTitlePress={() => setEnabled(!dailyEnabled)}
-        >
-          <Switch
-            aria-label="Daily reminder"
-            value={dailyEnabled}
-            onValueChange={setEnabled}
-            trackColor={{ false: colors.textMuted, true: colors.primary }}
-            thumbColor={lightColors.surface}
-          />
+        <ControlRow icon="sunny-outline" title="Daily reminder">
+          <Toggle label="Daily reminder" isOn={dailyEnabled} onChange={setEnabled} />
         </ControlRow>
         {dailyEnabled && (
           <ControlRow icon="time-outline" title="Time">

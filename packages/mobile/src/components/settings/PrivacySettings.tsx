@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { Section } from '@/components/common/Section';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
@@ -31,16 +30,11 @@ export function PrivacySettings(): ReactElement {
       <ListCard>
         <ListRow
           icon="sparkles-outline"
-          title="AI consent"
+          title={hasConsent ? 'Withdraw AI consent' : 'Review AI consent'}
           subtitle={
             hasConsent
-              ? 'Given. Your text and audio go to an AI service.'
-              : 'Not given. Nothing goes to the AI service.'
-          }
-          accessory={
-            <Text variant="label" color="primary">
-              {hasConsent ? 'Withdraw' : 'Review'}
-            </Text>
+              ? 'You agreed to send text and audio to an AI service.'
+              : 'You haven’t agreed, so nothing goes to the AI service.'
           }
           onPress={() => (hasConsent ? void withdrawConsent.run() : router.navigate('/welcome'))}
         />

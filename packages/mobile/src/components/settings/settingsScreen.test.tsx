@@ -41,7 +41,7 @@ describe('Daily', () => {
   test('turning it on requests the permission', async () => {
     const { notifications } = await renderSettings({ dailyEnabled: false });
 
-    await act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', true));
+    await act(async () => fireEvent.press(screen.getByRole('switch')));
 
     expect(notifications.state.permissionRequestCount).toBe(1);
   });
