@@ -7,7 +7,7 @@ import traceback
 import structlog
 from structlog.typing import EventDict, ExcInfo, Processor, WrappedLogger
 
-INFO_LOGGER_NAMES = ("hoistwise", "uvicorn.error", "celery.beat", "celery.apps.worker")
+INFO_LOGGER_NAMES = ("hoistwise", "uvicorn.error", "celery.beat", "celery.apps", "celery.app.trace")
 
 
 def describe_exception(error: BaseException) -> dict[str, object]:
