@@ -1,15 +1,15 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
-import type { Tone } from '@/components/ui/tones';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Subscription } from '@/hooks/useSubscription';
 import type { PurchaseOutcome } from '@/stores/subscription.store';
 
-const NOTICES: Record<PurchaseOutcome, { tone: Tone; title: string; message: string }> = {
+const NOTICES: Record<PurchaseOutcome, ComponentProps<typeof Notice>> = {
   active: { tone: 'success', title: 'Pro is active', message: 'This account has Hoistwise Pro.' },
   activation_delayed: {
     tone: 'accent',
+    icon: 'time-outline',
     title: 'Activating',
     message: 'Your purchase is safe. Pro starts as soon as Hoistwise can confirm it.',
   },
@@ -26,6 +26,7 @@ const NOTICES: Record<PurchaseOutcome, { tone: Tone; title: string; message: str
   },
   pending: {
     tone: 'accent',
+    icon: 'time-outline',
     title: 'Waiting for approval',
     message: 'Pro starts once the store approves the payment. You can close this screen.',
   },
