@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -22,6 +22,7 @@ const APPEARANCES: Record<SyncStatusKind, { label: string; icon: IconName; color
 
 /** The sync state in the Logbook's header. `SyncNotice` explains a failure. */
 export function SyncIndicator(): ReactElement {
+  const router = useRouter();
   const { kind, pendingCount } = useSyncStatus();
   const syncNow = useAppStore('sync', (state) => state.syncNow);
   const { label, icon, color } = APPEARANCES[kind];

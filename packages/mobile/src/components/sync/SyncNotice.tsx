@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '@/api/errorMessages';
+import { ExpiredSignInNotice } from '@/components/account/ExpiredSignInNotice';
 import { Notice } from '@/components/common/Notice';
 import { Button } from '@/components/ui/Button';
 import { formatCount } from '@/domain/text';
@@ -24,17 +24,7 @@ export function SyncNotice(): ReactElement | null {
   const syncNow = useAppStore('sync', (state) => state.syncNow);
   const [firstRejection] = rejections;
 
-  if (kind === 'tokenRefused') {
-    return (
-      <Notice
-        tone="accent"
-        title="Sign in again to sync"
-        message="Your sign-in has expired. Your logbook is kept on this phone."
-      >
-        <Button label="Sign in" size="md" onPress={() => router.navigate('/sign-in')} />
-      </Notice>
-    );
-  }
+  if (kind === 'tokenRefused') return <ExpiredSignInNotice />;
   if (kind !== 'failed' && kind !== 'syncing') return null;
 
   const retryButton = (

@@ -13,7 +13,6 @@ from hoistwise.modules.logbook import storage
 from hoistwise.modules.logbook.models import SessionRow, TombstoneRow
 from hoistwise.modules.logbook.schemas import SyncPage
 
-# At most 500, above which selectinload splits its query.
 PAGE_CHANGE_COUNT = 200
 # Small enough to arrive within the app's request timeout on a weak connection.
 PAGE_BYTE_COUNT = 500_000
@@ -35,10 +34,9 @@ async def read_sync_page(database: AsyncSession, user: User, since: int) -> Sync
     changes = limit_to_page(candidates)
     has_more = len(changes) < len(candidates)
     cursor = changes[-1].revision if has_more else user.logbook_revision
+    written_ids = [change.session_id for change in changes if not change.is_deletion]
     return SyncPage(
-        sessions=await storage.read_sessions(
-            database, user.id, SessionRow.revision.between(since + 1, cursor)
-        ),
+        sessions=await storage.read_sessions(database, user.id, written_ids),
         deleted_ids=[change.session_id for change in changes if change.is_deletion],
         cursor=cursor,
         has_more=has_more,
@@ -53,9 +51,10 @@ async def list_changes(database: AsyncSession, user_id: UUID, since: int) -> lis
     deletions = select(TombstoneRow.id, TombstoneRow.revision, literal(0), true()).where(
         TombstoneRow.user_id == user_id, TombstoneRow.revision > since
     )
-    rows = await database.execute(
-        union_all(writes, deletions).order_by("revision").limit(PAGE_CHANGE_COUNT + 1)
-    )
+    # Limiting each side lets PostgreSQL stop its index scan instead of sorting the whole logbook.
+    limit = PAGE_CHANGE_COUNT + 1
+    sides = [query.order_by("revision").limit(limit) for query in (writes, deletions)]
+    rows = await database.execute(union_all(*sides).order_by("revision").limit(limit))
     return [Change(*row) for row in rows]
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Index
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from hoistwise.database import Base
 
@@ -90,9 +90,6 @@ class SessionRow(VersionColumns, Base):
     conflict_of_id: Mapped[UUID | None]
     # The size of the session's JSON, which bounds a sync page before its content is read.
     byte_count: Mapped[int]
-
-    turns: Mapped[list[TurnRow]] = relationship(order_by=TurnRow.position, lazy="raise")
-    evidence: Mapped[list[EvidenceRow]] = relationship(order_by=EvidenceRow.position, lazy="raise")
 
 
 class TombstoneRow(VersionColumns, Base):

@@ -3,15 +3,16 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, insert, select
+from sqlalchemy import ARRAY, Uuid, any_, delete, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
 
 from hoistwise.errors import UnauthorizedError
 from hoistwise.modules.auth.models import User
 from hoistwise.modules.logbook.conflicts import StoredVersion
 from hoistwise.modules.logbook.models import EvidenceRow, SessionRow, TombstoneRow, TurnRow
 from hoistwise.modules.logbook.schemas import Session, SessionTombstone
+
+CHILD_TABLES: dict[str, type[TurnRow | EvidenceRow]] = {"turns": TurnRow, "evidence": EvidenceRow}
 
 
 async def lock_user(database: AsyncSession, user_id: UUID, *, is_shared: bool = False) -> User:
@@ -42,20 +43,31 @@ async def find_version(
 
 
 async def read_sessions(
-    database: AsyncSession, user_id: UUID, condition: ColumnElement[bool]
+    database: AsyncSession, user_id: UUID, session_ids: list[UUID]
 ) -> list[Session]:
-    rows = await database.scalars(
-        select(SessionRow)
-        .where(SessionRow.user_id == user_id, condition)
+    """Return the sessions in revision order, in three queries."""
+    # Plain rows and one array parameter halve the cost of a page compared with selectinload,
+    # whose list of composite keys is slow to plan.
+    id_array = literal(session_ids, ARRAY(Uuid))
+    result = await database.execute(
+        select(SessionRow.__table__)
+        .where(SessionRow.user_id == user_id, SessionRow.id == any_(id_array))
         .order_by(SessionRow.revision)
-        .options(selectinload(SessionRow.turns), selectinload(SessionRow.evidence))
-        .execution_options(populate_existing=True)
     )
-    return [Session.model_validate(row) for row in rows]
+    values_by_id = {row.id: {**row._asdict(), "turns": [], "evidence": []} for row in result}
+    for field_name, table in CHILD_TABLES.items():
+        result = await database.execute(
+            select(table.__table__)
+            .where(table.user_id == user_id, table.session_id == any_(id_array))
+            .order_by(table.position)
+        )
+        for row in result:
+            values_by_id[row.session_id][field_name].append(row._asdict())
+    return [Session.model_validate(values) for values in values_by_id.values()]
 
 
 async def read_session(database: AsyncSession, user_id: UUID, session_id: UUID) -> Session:
-    [session] = await read_sessions(database, user_id, SessionRow.id == session_id)
+    [session] = await read_sessions(database, user_id, [session_id])
     return session
 
 
@@ -65,7 +77,7 @@ async def write_session(
     """Insert `session` under the user's next revision. No row may have its ID."""
     stored = session.model_copy(update={"revision": take_next_revision(user)})
     values: dict[str, Any] = stored.model_dump(by_alias=False)
-    children_by_table = {TurnRow: values.pop("turns"), EvidenceRow: values.pop("evidence")}
+    children_by_table = {table: values.pop(name) for name, table in CHILD_TABLES.items()}
     values["byte_count"] = len(stored.model_dump_json().encode())
     await database.execute(
         insert(SessionRow), {**values, "user_id": user.id, "installation_id": installation_id}
