@@ -17,7 +17,7 @@ interface ExportMetadata {
 
 export interface ProductionBundle {
   platform: Platform;
-  /** The size of the Hermes bytecode. */
+  /** The size of the Hermes bytecode, with its debug information in the source map, as released. */
   byteCount: number;
   /** The bundled modules, from the source map, relative to the repository root. */
   sourcePaths: string[];

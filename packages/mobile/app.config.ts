@@ -79,6 +79,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
         },
       ],
       [resolvePath('plugins/withAsyncStorageSize.js'), { megabytes: ASYNC_STORAGE_MEGABYTES }],
+      resolvePath('plugins/withIosSourceMap.js'),
       [
         resolvePath('plugins/withNotificationIcon.js'),
         { icon: resolvePath('assets/notification-icon.png') },
