@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useDailyNotifications } from '@/hooks/useDailyNotifications';
 import { useReduceMotion } from '@/hooks/useReduceMotion';
+import { useSignInRedirect } from '@/hooks/useSignInRedirect';
 import { useTheme } from '@/hooks/useTheme';
 
 const SHEET_ROUTES = [
@@ -24,6 +25,7 @@ export function RootStack(): ReactElement {
   const { colors } = useTheme();
   const isReduceMotionEnabled = useReduceMotion();
   useDailyNotifications();
+  useSignInRedirect();
 
   return (
     <Stack
