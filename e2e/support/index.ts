@@ -5,4 +5,5 @@ export { queryDatabase } from '../../dev/stack/database';
 export { requestJson } from '../../dev/stack/http';
 export * from './app';
 export * from './fixtures';
+export * from './session';
 export * from './signIn';
