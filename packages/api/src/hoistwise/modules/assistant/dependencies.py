@@ -17,7 +17,6 @@ from hoistwise.modules.assistant.model_client import ModelClient
 from hoistwise.modules.assistant.quota import (
     Caller,
     authorize_model_request,
-    count_free_turn,
     refund_free_turn,
 )
 from hoistwise.modules.assistant.schemas import TurnRequest
@@ -39,7 +38,7 @@ async def get_model_client(request: Request) -> ModelClient:
 async def get_caller(
     installation_id: InstallationId, address: ClientAddress, user: OptionalUser
 ) -> Caller:
-    return Caller(installation_id, address, user)
+    return Caller(installation_id, address, user, is_pro=user is not None and user.pro_active)
 
 
 AppModelClient = Annotated[ModelClient, Depends(get_model_client)]
@@ -69,11 +68,8 @@ async def admit_turn(
 ) -> Admission:
     if await is_unsafe_turn(database, caller, turn):
         return Admission(turn, is_refused=True)
-    await authorize_model_request(database, settings, caller)
-    if caller.is_pro:
-        return Admission(turn)
-    await count_free_turn(database, caller)
-    return Admission(turn, refund_to=caller)
+    await authorize_model_request(database, settings, caller, is_turn=True)
+    return Admission(turn, refund_to=None if caller.is_pro else caller)
 
 
 async def settle_admission(

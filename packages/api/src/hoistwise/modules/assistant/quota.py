@@ -1,9 +1,10 @@
 """Who may use the model: the free-turn quota and the rate limits."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select, text, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -22,37 +23,49 @@ class Caller:
     installation_id: UUID
     address: str
     user: User | None
-
-    @property
-    def is_pro(self) -> bool:
-        return self.user is not None and self.user.pro_active
+    # Evaluated once, so that a subscription cannot expire between two steps of a request.
+    is_pro: bool
 
 
 async def authorize_model_request(
-    database: AsyncSession, settings: Settings, caller: Caller
+    database: AsyncSession, settings: Settings, caller: Caller, *, is_turn: bool
 ) -> None:
-    """Raise 402 or 429 unless `caller` may send a turn or a transcription. Commits `database`."""
-    user = caller.user
-    if user and user.pro_active:
-        pro_limit = settings.pro_requests_per_minute
-        await enforce_rate_limit(database, f"model:user:{user.id}", pro_limit, MINUTE)
-        return
+    """Count a turn or a transcription and commit, or raise 402 or 429 and count nothing."""
+    # All free requests lock the daily cap's row, so waiting for the disk would serialize them.
+    # A database crash can lose the counts of its last moments, which is harmless.
+    await database.execute(text("SET LOCAL synchronous_commit TO OFF"))
+    if caller.user and caller.is_pro:
+        key = f"model:user:{caller.user.id}"
+        await count_request(database, key, settings.pro_requests_per_minute, MINUTE)
+    else:
+        check_quota = count_free_turn if is_turn else has_free_turn
+        if (caller.user and caller.user.free_diagnosis_used) or not await check_quota(
+            database, caller
+        ):
+            raise PaymentRequiredError
+        key = f"model:address:{caller.address}"
+        await count_request(database, key, settings.free_requests_per_ip_per_hour, HOUR)
+        await count_request(database, "model:free", settings.free_requests_per_day, DAY)
+    await database.commit()
 
-    if user and (user.free_diagnosis_used or user.free_turn_count >= FREE_TURN_COUNT):
-        raise PaymentRequiredError
-    installation_turn_count = await database.scalar(
+
+async def count_request(database: AsyncSession, key: str, limit: int, window: timedelta) -> None:
+    """Enforce a rate limit inside the transaction of `database`, without committing it."""
+    connection = await database.connection()
+    async with AsyncSession(connection, join_transaction_mode="rollback_only") as joined_session:
+        await enforce_rate_limit(joined_session, key, limit, window)
+
+
+async def has_free_turn(database: AsyncSession, caller: Caller) -> bool:
+    installation_count = await database.scalar(
         select(Installation.free_turn_count).where(Installation.id == caller.installation_id)
     )
-    if (installation_turn_count or 0) >= FREE_TURN_COUNT:
-        raise PaymentRequiredError
-    # The address is checked first, so that one address cannot exhaust the daily cap.
-    address_limit = settings.free_requests_per_ip_per_hour
-    await enforce_rate_limit(database, f"model:address:{caller.address}", address_limit, HOUR)
-    await enforce_rate_limit(database, "model:free", settings.free_requests_per_day, DAY)
+    account_count = caller.user.free_turn_count if caller.user else 0
+    return max(installation_count or 0, account_count) < FREE_TURN_COUNT
 
 
-async def count_free_turn(database: AsyncSession, caller: Caller) -> None:
-    """Count a turn against the installation and the account, both or neither, and commit."""
+async def count_free_turn(database: AsyncSession, caller: Caller) -> bool:
+    """Count a turn against the installation and the account; False if either has none left."""
     counted_id = await database.scalar(
         insert(Installation)
         .values(id=caller.installation_id, free_turn_count=1)
@@ -70,10 +83,7 @@ async def count_free_turn(database: AsyncSession, caller: Caller) -> None:
             .values(free_turn_count=User.free_turn_count + 1)
             .returning(User.id)
         )
-    if counted_id is None:
-        await database.rollback()
-        raise PaymentRequiredError
-    await database.commit()
+    return counted_id is not None
 
 
 async def refund_free_turn(database: AsyncSession, caller: Caller) -> None:

@@ -49,7 +49,7 @@ async def transcribe_audio(
 ) -> Transcript:
     """Turn a dictation into text. Available to whoever may send a turn."""
     recording = await read_recording(audio)
-    await authorize_model_request(database, settings, caller)
+    await authorize_model_request(database, settings, caller, is_turn=False)
     return await transcribe_recording(client, settings.transcription_model_name, recording)
 
 

@@ -1,6 +1,7 @@
 import argparse
 import asyncio
 import json
+import logging
 import sys
 from pathlib import Path
 
@@ -48,6 +49,7 @@ def main() -> None:
     arguments = parse_arguments()
     settings = load_settings()
     configure_logging()
+    logging.getLogger("hoistwise").setLevel(logging.WARNING)
     cases = [case for suite in arguments.suite or CASE_TYPES for case in load_cases(suite)]
     sys.stdout.write(
         f"Running {len(cases)} model-labelled cases against {settings.model_name} "
