@@ -5,7 +5,6 @@ import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { Sheet } from '@/components/common/Sheet';
 import { DictationBar } from '@/components/dictation/DictationBar';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { getTurnCapacityError } from '@/domain/capacity';
