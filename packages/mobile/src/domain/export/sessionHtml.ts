@@ -76,7 +76,8 @@ export function renderSessionHtml(session: Session): string {
             ${entries}`
         }
         <footer>
-          ${DISCLAIMER} This report is not the maintenance record that the safety code requires.
+          The assistant’s answers: ${DISCLAIMER} This report is not the maintenance record that the
+          safety code requires.
         </footer>
       </body>
     </html>`.source;

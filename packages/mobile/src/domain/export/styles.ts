@@ -14,7 +14,7 @@ export const PRINT_STYLES = new Markup(`
   p, li { orphans: 3; widows: 3; }
   .text { white-space: pre-wrap; }
   .muted { color: ${colors.textSecondary}; }
-  .intact, li, .notice, footer { break-inside: avoid; }
+  .intact, table, li, .notice, footer { break-inside: avoid; }
   header { padding: 14pt 16pt; border-radius: 6pt; background: ${indigoColors.background}; color: ${indigoColors.text}; }
   header p { color: ${indigoColors.accent}; }
   header p, dt, h4 { font-size: 8pt; font-weight: 700; text-transform: uppercase; }
@@ -22,7 +22,7 @@ export const PRINT_STYLES = new Markup(`
   h2 { margin: 16pt 0 6pt; padding-bottom: 3pt; border-bottom: 1.5pt solid ${colors.primary}; font-size: 13pt; }
   h3 { font-size: 11.5pt; }
   h4 { margin: 8pt 0 2pt; color: ${colors.primary}; }
-  dl { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8pt 14pt; margin-top: 12pt; }
+  dl { display: grid; grid-template-columns: repeat(4, 1fr); gap: 8pt 10pt; margin-top: 12pt; }
   dt { color: ${colors.textSecondary}; }
   dd, .lead { font-weight: 600; }
   .entry { margin-top: 12pt; padding-left: 10pt; border-left: 2pt solid ${colors.border}; }
