@@ -30,7 +30,7 @@ async function renderDictationBar() {
 }
 
 async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 }
 
 async function recordSpeech() {

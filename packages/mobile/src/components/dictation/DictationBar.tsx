@@ -26,11 +26,23 @@ export function DictationBar({ onTranscript, children }: DictationBarProps): Rea
   const { phase, outcome } = dictation;
   const isRecording = phase === 'recording';
   const isActive = isRecording || phase === 'transcribing';
-  const isMicrophoneDisabled = phase === 'transcribing' || outcome?.type === 'uploadFailed';
   const isOutcomeStale = outcome?.type === 'offline' && isOnline;
+  const notice = outcome && !isOutcomeStale && (
+    <DictationNotice
+      outcome={outcome}
+      onRetry={dictation.retryUpload}
+      onDismiss={dictation.cancelDictation}
+    />
+  );
+
+  // The row is often at the bottom of the viewport, where a notice below it would be out of sight.
+  // A notice with actions therefore replaces the row, and any other goes above it.
+  if (outcome?.type === 'uploadFailed' || outcome?.type === 'permissionDenied')
+    return <>{notice}</>;
 
   return (
     <Column>
+      {notice}
       <Row gap="md">
         <Row style={styles.content}>
           {isActive ? (
@@ -67,19 +79,12 @@ export function DictationBar({ onTranscript, children }: DictationBarProps): Rea
           <RoundButton
             icon="mic"
             label="Dictate"
-            variant={isOnline && !isMicrophoneDisabled ? 'primary' : 'muted'}
-            disabled={isMicrophoneDisabled}
+            variant={isOnline && !isActive ? 'primary' : 'muted'}
+            disabled={isActive}
             onPress={dictation.startRecording}
           />
         )}
       </Row>
-      {outcome && !isOutcomeStale && (
-        <DictationNotice
-          outcome={outcome}
-          onRetry={dictation.retryUpload}
-          onDismiss={dictation.cancelDictation}
-        />
-      )}
     </Column>
   );
 }

@@ -21,6 +21,7 @@ export const LAYER_STYLES = {
   step: { fill: blueprint.car, stroke: blueprint.outline, strokeWidth: 1.2 },
   carInterior: { fill: blueprint.background, stroke: blueprint.outline, strokeWidth: 1.5 },
   load: { stroke: blueprint.rope, strokeWidth: 1.5 },
+  carGate: { stroke: blueprint.line, strokeWidth: 1 },
   carDoor: { fill: blueprint.carDoor, stroke: blueprint.outline, strokeWidth: 1.5 },
   outline: { stroke: blueprint.outline, strokeWidth: 2 },
   detail: { stroke: blueprint.outline, strokeWidth: 1.2 },

@@ -1,6 +1,6 @@
 import type { Drawing, Layers } from '../drawing';
 import { drawBiPartingDoors, type BiPartingDoor } from '../parts/biPartingDoors';
-import { drawCab, drawSling, getRailXs, SLING_CLEARANCE, type Car } from '../parts/car';
+import { drawGatedCab, drawSling, getRailXs, SLING_CLEARANCE, type Car } from '../parts/car';
 import { getCarState } from '../parts/carMotion';
 import {
   drawGuideRails,
@@ -82,14 +82,14 @@ function drawFrame(progress: number): Layers {
   'worklet';
   const state = getCarState(progress, STOPS);
   const platformY = getFloorY(HOISTWAY, state.floorPosition) - COUNTER_HEIGHT;
-  const shelfAndDishes = `M${CAR.centerX - 19} ${platformY - 21}h38m-30-3v-9h8v9m6 0v-9h8v9M${CAR.centerX - 14} ${platformY - 3}h28m-25 0a11 11 0 0 1 22 0m-11-11v-2`;
+  const shelfAndDishes = `M${CAR.centerX - 18} ${platformY - 21}h36m-29-3v-9h8v9m6 0v-9h8v9M${CAR.centerX - 14} ${platformY - 3}h28m-25 0a11 11 0 0 1 22 0m-11-11v-2`;
   return mergeLayers(
     drawWinding(
       state.floorPosition * HOISTWAY.floorHeight,
       platformY - CAR.height - SLING_CLEARANCE,
     ),
     drawSling(CAR, platformY),
-    drawCab(CAR, platformY, 5),
+    drawGatedCab(CAR, platformY, state.doorOpening),
     { load: shelfAndDishes },
     drawBiPartingDoors(HOISTWAY, DOOR, state),
     drawPositionIndicator(HOISTWAY, state),

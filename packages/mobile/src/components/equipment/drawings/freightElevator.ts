@@ -1,6 +1,6 @@
 import type { Drawing, Layers } from '../drawing';
 import { drawBiPartingDoors, type BiPartingDoor } from '../parts/biPartingDoors';
-import { drawCab, drawSling, getRailXs, type Car } from '../parts/car';
+import { drawGatedCab, drawSling, getRailXs, type Car } from '../parts/car';
 import { getCarState } from '../parts/carMotion';
 import {
   drawGuideRails,
@@ -46,7 +46,7 @@ function drawFrame(progress: number): Layers {
   return mergeLayers(
     drawTractionDrive(LAYOUT, state.floorPosition),
     drawSling(CAR, floorY),
-    drawCab(CAR, floorY, 9),
+    drawGatedCab(CAR, floorY, state.doorOpening),
     drawPalletLoad(floorY),
     drawBiPartingDoors(HOISTWAY, DOOR, state),
     drawPositionIndicator(HOISTWAY, state),

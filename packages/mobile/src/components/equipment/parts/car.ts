@@ -10,6 +10,7 @@ export interface Car {
 /** From the car roof to the crosshead, and from the platform to the safety plank. */
 export const SLING_CLEARANCE = 5;
 const RAIL_CLEARANCE = 7;
+const HEADER_HEIGHT = 8;
 
 export function getRailXs(car: Car): number[] {
   'worklet';
@@ -35,7 +36,7 @@ export function drawSling(car: Car, floorY: number): Layers {
 }
 
 /** An enclosure whose open front has a frame `frameWidth` wide. */
-export function drawCab(car: Car, floorY: number, frameWidth: number): Layers {
+function drawCab(car: Car, floorY: number, frameWidth: number): Layers {
   'worklet';
   const left = car.centerX - car.width / 2;
   const top = floorY - car.height;
@@ -43,9 +44,9 @@ export function drawCab(car: Car, floorY: number, frameWidth: number): Layers {
     car: drawRectangle(left, top, car.width, car.height, 3),
     carInterior: drawRectangle(
       left + frameWidth,
-      top + 8,
+      top + HEADER_HEIGHT,
       car.width - 2 * frameWidth,
-      car.height - 8,
+      car.height - HEADER_HEIGHT,
     ),
   };
 }
@@ -56,13 +57,32 @@ export function drawPassengerCab(car: Car, floorY: number, doorOpening: number):
   const frameWidth = car.width * 0.2;
   const halfOpening = car.width / 2 - frameWidth;
   const panelWidth = halfOpening * (1 - doorOpening);
-  const doorHeight = car.height - 8;
+  const doorHeight = car.height - HEADER_HEIGHT;
   const panelXs = [car.centerX - halfOpening, car.centerX + halfOpening - panelWidth];
   return {
     ...drawCab(car, floorY, frameWidth),
     carDoor: panelXs
       .map((x) => drawRectangle(x, floorY - doorHeight, panelWidth, doorHeight))
       .join(''),
+  };
+}
+
+/** A cab whose barred gate telescopes upward; it is closed whenever the car moves. */
+export function drawGatedCab(car: Car, floorY: number, gateOpening: number): Layers {
+  'worklet';
+  const frameWidth = 6;
+  const left = car.centerX - car.width / 2 + frameWidth;
+  const width = car.width - 2 * frameWidth;
+  const top = floorY - car.height + HEADER_HEIGHT;
+  const height = (car.height - HEADER_HEIGHT) * (1 - gateOpening);
+  const gapCount = Math.round(width / 9);
+  const bars = drawRepeated(
+    gapCount - 1,
+    (index) => `M${left + ((index + 1) * width) / gapCount} ${top}v${height}`,
+  );
+  return {
+    ...drawCab(car, floorY, frameWidth),
+    carGate: `${bars}M${left} ${top + height}h${width}`,
   };
 }
 
