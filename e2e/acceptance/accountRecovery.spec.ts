@@ -1,4 +1,5 @@
-import { expect, openApp, openTab, signIn, test } from '../support';
+import { expect, openApp, signIn, test } from '../support';
+import { openTab } from '../support/session';
 
 test('acceptance 11: signing in on a fresh install recovers the logbook and Pro', async ({
   page,
