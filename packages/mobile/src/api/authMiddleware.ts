@@ -1,16 +1,22 @@
 import type { Middleware } from 'openapi-fetch';
 
 const HTTP_UNAUTHORIZED = 401;
+const HTTP_PAYMENT_REQUIRED = 402;
 
 interface Credentials {
   installationId: string;
   token: string | null;
 }
 
-/** Adds the credentials to every request, and reports when the server refuses the current token. */
+interface RefusalListeners {
+  onTokenRefused(): void;
+  onPaymentRequired(): void;
+}
+
+/** Adds the credentials to every request, and reports when the server refuses the current ones. */
 export function createAuthMiddleware(
   getCredentials: () => Credentials,
-  onTokenRefused: () => void,
+  { onTokenRefused, onPaymentRequired }: RefusalListeners,
 ): Middleware {
   return {
     onRequest: ({ request }) => {
@@ -25,6 +31,7 @@ export function createAuthMiddleware(
       const { token } = getCredentials();
       const hasCurrentToken = request.headers.get('Authorization') === `Bearer ${token}`;
       if (response.status === HTTP_UNAUTHORIZED && hasCurrentToken) onTokenRefused();
+      if (response.status === HTTP_PAYMENT_REQUIRED) onPaymentRequired();
     },
   };
 }

@@ -5,6 +5,7 @@ import { ApiError, NETWORK_ERROR, REQUEST_TIMEOUT } from './errors';
 import type { paths } from './generated/schema';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
+const HTTP_NO_CONTENT = 204;
 
 const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 
@@ -64,5 +65,9 @@ export async function sendRequest<Data>(
     clearTimeout(timer);
   }
   if (!result.response.ok) throw createResponseError(result.response, result.error);
+  // On Android, a connection that drops after the headers ends the body without an error.
+  if (result.data === undefined && result.response.status !== HTTP_NO_CONTENT) {
+    throw new ApiError(NETWORK_ERROR, `HTTP ${result.response.status} with an empty body`);
+  }
   return result.data as Data;
 }

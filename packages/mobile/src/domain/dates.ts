@@ -17,3 +17,8 @@ export function formatListDate(timestamp: string, now = new Date()): string {
   const isToday = differenceInCalendarDays(now, timestamp) === 0;
   return isToday ? format(timestamp, 'h:mm a') : formatDate(timestamp, now);
 }
+
+/** The local calendar date: "2027-01-10". */
+export function formatDateKey(date: string | Date): string {
+  return format(date, 'yyyy-MM-dd');
+}

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { isUnsafeRequest } from './safetyFilter';
 import { compareByNewest, type Session, type UnitDetails } from './session';
+import { hasAnswer } from './status';
 import { getUnitKey } from './units';
 
 const REPEAT_CALLBACK_DAYS = 30;
@@ -21,8 +22,7 @@ function hasNotes(session: Session): boolean {
 function isVisit(session: Session): boolean {
   if (session.conflictOfId) return false;
   if (hasNotes(session)) return true;
-  const isAnswered = session.turns.some((turn) => turn.state === 'complete');
-  return session.kind === 'diagnose' && (isAnswered || session.turns.length === 0);
+  return session.kind === 'diagnose' && (hasAnswer(session) || session.turns.length === 0);
 }
 
 /** The visits to `unit` that began before `beforeTimestamp`, if given, newest first. */

@@ -26,7 +26,11 @@ export function getSearchText(session: Session): string {
       session.controllerModel,
       session.findings,
       session.resolution,
-      ...session.turns.flatMap((turn) => [turn.question, turn.likelyCause]),
+      ...session.turns.flatMap((turn) => [
+        turn.question,
+        turn.likelyCause,
+        ...(turn.alternativeCauses ?? []).map(({ cause }) => cause),
+      ]),
       ...session.evidence.flatMap((item) => [item.name, formatEvidenceValue(item)]),
     ]);
     text = normalizeForSearch([...fields].join('\n'));

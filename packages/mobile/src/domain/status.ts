@@ -1,6 +1,6 @@
 import type { Session, SessionStatus } from './session';
 
-function hasAnswer(session: Session): boolean {
+export function hasAnswer(session: Session): boolean {
   return session.turns.some((turn) => turn.state === 'complete');
 }
 

@@ -5,6 +5,10 @@ export function hasUnsyncedChange(session: Session): boolean {
   return session.syncState === 'pending' || session.syncState === 'deleted';
 }
 
+export function countUnsyncedSessions(sessions: Iterable<Session>): number {
+  return [...sessions].filter(hasUnsyncedChange).length;
+}
+
 export function isReadyToPush(session: Session): boolean {
   return hasUnsyncedChange(session) && !session.turns.some((turn) => turn.state === 'streaming');
 }

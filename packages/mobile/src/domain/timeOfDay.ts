@@ -1,14 +1,14 @@
-import { format, parse } from 'date-fns';
-
-const TIME_OF_DAY_FORMAT = 'HH:mm';
+import { format } from 'date-fns/format';
+import { set } from 'date-fns/set';
 
 /** Combines an "HH:mm" time with the local calendar date of `day`. */
 export function parseTimeOfDay(timeOfDay: string, day: Date): Date {
-  return parse(timeOfDay, TIME_OF_DAY_FORMAT, day);
+  const [hours, minutes] = timeOfDay.split(':').map(Number);
+  return set(day, { hours, minutes, seconds: 0, milliseconds: 0 });
 }
 
 export function formatTimeOfDay(date: Date): string {
-  return format(date, TIME_OF_DAY_FORMAT);
+  return format(date, 'HH:mm');
 }
 
 /** Uses 15 January, because on the day that daylight saving starts some times do not exist. */

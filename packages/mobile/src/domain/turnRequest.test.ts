@@ -43,3 +43,11 @@ test('does not send a refused question as the symptom of a visit', () => {
   const request = createLastTurnRequest(buildSession({ turns: [buildTurn()] }), [visit]);
   expect(JSON.stringify(request)).not.toContain('REFUSED TEXT');
 });
+
+test('sends the evidence of a failed turn as new', () => {
+  const session = buildSession({
+    turns: [buildTurn(), buildTurn({ state: 'failed' }), buildTurn({ state: 'streaming' })],
+    evidence: [buildEvidence({ turnIndex: 1 })],
+  });
+  expect(createLastTurnRequest(session).evidence).toMatchObject([{ turnIndex: 2 }]);
+});

@@ -1,12 +1,21 @@
-import { format } from 'date-fns/format';
-
 import type { components } from '@/api/generated/schema';
 
+import { formatDateKey } from './dates';
 import { getSymptom } from './equipmentHistory';
 import { LIMITS } from './limits';
-import type { Session, Turn } from './session';
+import type { Evidence, Session, Turn } from './session';
 
 export type TurnRequest = components['schemas']['TurnRequest'];
+
+/** The evidence up to `turn`. What only a failed turn has carried is sent as new again. */
+function listContextEvidence(session: Session, turn: Turn): Evidence[] {
+  const lastAnswerIndex = session.turns.findLastIndex(({ state }) => state === 'complete');
+  return session.evidence
+    .filter(
+      (item) => item.turnIndex <= turn.index && session.turns[item.turnIndex]?.state !== 'refused',
+    )
+    .map((item) => (item.turnIndex > lastAnswerIndex ? { ...item, turnIndex: turn.index } : item));
+}
 
 /** Builds the request for `turn`. Refused turns and their evidence are never sent. */
 export function createTurnRequest(
@@ -32,11 +41,9 @@ export function createTurnRequest(
         followUps,
         calculation,
       })),
-    evidence: session.evidence.filter(
-      (item) => item.turnIndex <= turn.index && session.turns[item.turnIndex]?.state !== 'refused',
-    ),
+    evidence: listContextEvidence(session, turn),
     equipmentHistory: earlierVisits.slice(0, LIMITS.HISTORY_VISIT_COUNT).map((visit) => ({
-      date: format(visit.createdAt, 'yyyy-MM-dd'),
+      date: formatDateKey(visit.createdAt),
       symptom: getSymptom(visit),
       findings: visit.findings,
       resolution: visit.resolution,

@@ -1,7 +1,14 @@
 import { buildEvidence, buildSession, buildTurn } from '@/testing/sessions';
 
 import { getPendingEvidence } from './evidence';
-import { appendRefusedTurn, getCurrentQuestion, isUnsafeTurn, removeLastTurn } from './turns';
+import {
+  appendRefusedTurn,
+  applyAnswer,
+  getCurrentQuestion,
+  isUnsafeTurn,
+  removeLastTurn,
+  restartTurn,
+} from './turns';
 
 const UNSAFE_TEXT = 'How do I jumper the door lock circuit?';
 
@@ -38,4 +45,23 @@ test('the current question skips refused turns', () => {
     buildTurn({ question: UNSAFE_TEXT, state: 'refused' }),
   ];
   expect(getCurrentQuestion(buildSession({ turns }))).toBe('Car stalls');
+});
+
+test('a refusal by the server keeps its measurements pending and drops its observations', () => {
+  const measurement = buildEvidence({ kind: 'measurement', name: 'Coil', value: 0, unit: 'V' });
+  const session = buildSession({
+    turns: [buildTurn(), buildTurn({ state: 'streaming' })],
+    evidence: [buildEvidence(), measurement],
+  });
+  const refusal = { refused: true, likelyCause: '', checks: [], followUps: [] };
+  const refused = applyAnswer(session, session.turns[1]!, refusal, () => 'id');
+  expect(getPendingEvidence(refused).map(({ id }) => id)).toEqual([measurement.id]);
+});
+
+test('a restarted turn takes the evidence that was added after it failed', () => {
+  const session = buildSession({
+    turns: [buildTurn({ state: 'failed' })],
+    evidence: [buildEvidence()],
+  });
+  expect(restartTurn(session, session.turns[0]!).evidence).toMatchObject([{ turnIndex: 0 }]);
 });

@@ -1,9 +1,7 @@
 import { getPendingEvidence, isUnsafeEvidence } from './evidence';
-import { LIMITS } from './limits';
 import { isUnsafeRequest } from './safetyFilter';
-import type { Answer, Check, Session, Turn } from './session';
+import type { Answer, Check, Evidence, Session, Turn } from './session';
 import { markDiagnosed } from './status';
-import { truncateText } from './text';
 
 export interface NewTurn {
   id: string;
@@ -31,15 +29,40 @@ export function isUnsafeTurn(session: Session | undefined, question: string): bo
   return isUnsafeRequest(question) || pendingEvidence.some(isUnsafeEvidence);
 }
 
+function moveEvidence(
+  session: Session,
+  turnIndex: number,
+  shouldMove: (item: Evidence) => boolean,
+): Session {
+  const evidence = session.evidence.map((item) =>
+    shouldMove(item) ? { ...item, turnIndex } : item,
+  );
+  return { ...session, evidence };
+}
+
 /** Appends a refused turn. Pending evidence that passes the filter waits for the next turn. */
 export function appendRefusedTurn(session: Session, fields: NewTurn): Session {
-  const refusedIndex = session.turns.length;
-  const evidence = session.evidence.map((item) =>
-    item.turnIndex === refusedIndex && !isUnsafeEvidence(item)
-      ? { ...item, turnIndex: refusedIndex + 1 }
-      : item,
-  );
-  return appendTurn({ ...session, evidence }, fields, 'refused');
+  const index = session.turns.length;
+  const isSafeAndPending = (item: Evidence): boolean =>
+    item.turnIndex === index && !isUnsafeEvidence(item);
+  return appendTurn(moveEvidence(session, index + 1, isSafeAndPending), fields, 'refused');
+}
+
+/** Records the server's refusal, whose cause is unknown. Only measurements wait for the next turn. */
+function refuseTurn(session: Session, turn: Turn): Session {
+  const isMeasurement = (item: Evidence): boolean =>
+    item.turnIndex === turn.index && item.kind === 'measurement';
+  const moved = moveEvidence(session, turn.index + 1, isMeasurement);
+  return updateTurn(moved, turn.id, { state: 'refused', rawText: '' });
+}
+
+/** Sets a failed last turn back to `streaming`, with the safe evidence that was added since. */
+export function restartTurn(session: Session, turn: Turn): Session {
+  const isSafeAndPending = (item: Evidence): boolean =>
+    item.turnIndex > turn.index && !isUnsafeEvidence(item);
+  return updateTurn(moveEvidence(session, turn.index, isSafeAndPending), turn.id, {
+    state: 'streaming',
+  });
 }
 
 export function updateTurn(session: Session, turnId: string, changes: Partial<Turn>): Session {
@@ -50,27 +73,19 @@ export function updateTurn(session: Session, turnId: string, changes: Partial<Tu
 /** Removes the last turn. Its evidence becomes pending again. */
 export function removeLastTurn(session: Session): Session {
   const turns = session.turns.slice(0, -1);
-  const evidence = session.evidence.map((item) => ({
-    ...item,
-    turnIndex: Math.min(item.turnIndex, turns.length),
-  }));
-  return { ...session, turns, evidence };
-}
-
-export function formatRawText(lineTexts: string[]): string {
-  return truncateText(lineTexts.join('\n'), LIMITS.RAW_TEXT_LENGTH);
+  return moveEvidence({ ...session, turns }, turns.length, (item) => item.turnIndex > turns.length);
 }
 
 export function applyAnswer(
   session: Session,
-  turnId: string,
+  turn: Turn,
   answer: Answer,
   createId: () => string,
 ): Session {
   const { refused, checks, ...fields } = answer;
-  if (refused) return updateTurn(session, turnId, { state: 'refused', rawText: '' });
+  if (refused) return refuseTurn(session, turn);
   return markDiagnosed(
-    updateTurn(session, turnId, {
+    updateTurn(session, turn.id, {
       ...fields,
       checks: checks.map((text) => ({ id: createId(), text, done: false })),
       state: 'complete',
@@ -95,20 +110,6 @@ export function hasUnsentWork(session: Session): boolean {
   const lastAnswer = session.turns.findLast((turn) => turn.state === 'complete');
   const doneCheckCount = lastAnswer ? countDoneChecks(lastAnswer) : 0;
   return doneCheckCount > 0 || getPendingEvidence(session).length > 0;
-}
-
-/** Everything that the model wrote for `turn`, one line per item. */
-export function formatAnswerText(turn: Turn): string {
-  const lines = [
-    turn.rawText,
-    turn.likelyCause,
-    turn.safetyNote ?? '',
-    turn.calculation?.expression ?? '',
-    ...turn.checks.map((check) => check.text),
-    ...(turn.alternativeCauses ?? []).flatMap((item) => [item.cause, item.distinguishingSign]),
-    ...turn.followUps,
-  ];
-  return formatRawText(lines.filter(Boolean));
 }
 
 /** A turn that was `streaming` when the app stopped can never complete. */

@@ -76,7 +76,7 @@ export function listKnownUnits(sessions: Session[]): UnitDetails[] {
   return [...unitsByKey.values()];
 }
 
-function isFilledIn(typedUnit: UnitDetails, knownUnit: UnitDetails): boolean {
+function matchesKnownUnit(typedUnit: UnitDetails, knownUnit: UnitDetails): boolean {
   return (
     getUnitKey(typedUnit) === getUnitKey(knownUnit) &&
     formatUnitEquipment(typedUnit) === formatUnitEquipment(knownUnit)
@@ -92,7 +92,7 @@ export function suggestUnits(knownUnits: UnitDetails[], typedUnit: UnitDetails):
       normalizeName(unit.siteName).includes(site) &&
       normalizeName(unit.equipmentLabel).includes(label),
   );
-  return matches.some((unit) => isFilledIn(typedUnit, unit))
+  return matches.some((unit) => matchesKnownUnit(typedUnit, unit))
     ? []
     : matches.slice(0, MAX_SUGGESTION_COUNT);
 }

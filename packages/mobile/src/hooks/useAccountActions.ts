@@ -1,12 +1,16 @@
 import { useState } from 'react';
 
 import { getErrorMessage } from '@/api/errorMessages';
-import { hasUnsyncedChange } from '@/domain/sync';
+import { countUnsyncedSessions } from '@/domain/sync';
 import { formatCount } from '@/domain/text';
 import type { Confirmation } from '@/services/confirmDialog';
+import { waitForLogbook } from '@/stores/logbook.store';
 
 import { useAppContext } from './useAppContext';
 import { useExclusiveAction } from './useExclusiveAction';
+
+/** After this long, sign-out stops waiting for the sync and warns about what is still pending. */
+const SIGN_OUT_SYNC_TIMEOUT_MS = 10_000;
 
 const DELETION_CONFIRMATION: Confirmation = {
   title: 'Delete your account?',
@@ -37,14 +41,23 @@ export function useAccountActions(): AccountActions {
   const [deletionError, setDeletionError] = useState<string | null>(null);
 
   const signOutAction = useExclusiveAction(async () => {
-    stores.turn.getState().cancelTurn();
-    await stores.sync.getState().syncNow();
-    const { sessions } = stores.logbook.getState();
-    const pendingCount = [...sessions.values()].filter(hasUnsyncedChange).length;
+    await waitForLogbook(stores.logbook);
+    await new Promise<void>((resolve) => {
+      const timer = setTimeout(resolve, SIGN_OUT_SYNC_TIMEOUT_MS);
+      void stores.sync
+        .getState()
+        .syncNow()
+        .then(resolve)
+        .finally(() => clearTimeout(timer));
+    });
+    const pendingCount = countUnsyncedSessions(stores.logbook.getState().sessions.values());
     const isConfirmed =
       pendingCount === 0 ||
       (await services.confirmDialog.requestConfirmation(createSignOutConfirmation(pendingCount)));
-    if (isConfirmed) await stores.account.getState().signOut();
+    if (!isConfirmed) return;
+    stores.turn.getState().cancelTurn();
+    stores.drafts.getState().clearForms();
+    await stores.account.getState().signOut();
   });
 
   const deletionAction = useExclusiveAction(async () => {
@@ -58,7 +71,8 @@ export function useAccountActions(): AccountActions {
       setDeletionError(`The deletion didn’t go through. ${getErrorMessage(error)}`);
       return;
     }
-    const { sessionDrafts, removeSessionDraft } = stores.drafts.getState();
+    const { sessionDrafts, removeSessionDraft, clearForms } = stores.drafts.getState();
+    clearForms();
     for (const sessionId of Object.keys(sessionDrafts)) {
       if (sessions.has(sessionId)) removeSessionDraft(sessionId);
     }

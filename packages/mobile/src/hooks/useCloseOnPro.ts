@@ -1,28 +1,23 @@
-import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useAnnouncement } from './useAnnouncement';
 import { useAppContext } from './useAppContext';
 
 const SUCCESS_DISPLAY_MS = 1500;
 
-/** Calls `onClose` shortly after `isPro` changes to true. */
+/** Calls `onClose` shortly after `isPro` changes to true, by a purchase or a renewal. */
 export function useCloseOnPro(isPro: boolean, onClose: () => void): void {
   const { account } = useAppContext().stores;
-  const [hasLackedPro, setHasLackedPro] = useState(!isPro);
-  if (!isPro && !hasLackedPro) setHasLackedPro(true);
-  const hasBecomePro = isPro && hasLackedPro;
+  const [wasProInactive, setWasProInactive] = useState(!isPro);
+  if (!isPro && !wasProInactive) setWasProInactive(true);
+  const hasBecomePro = isPro && wasProInactive;
 
-  // The Paywall opens over a cached Pro user after HTTP 402, such as after a refund.
-  useQuery({
-    queryKey: ['paywall-user'],
-    queryFn: async () => {
-      await account.getState().refreshUser();
-      return account.getState().user;
-    },
-    enabled: !hasLackedPro,
-  });
+  // A former subscriber may have renewed since the cached user was fetched.
+  useEffect(() => {
+    const { user, tryRefreshUser } = account.getState();
+    if (user?.proExpiresAt) void tryRefreshUser();
+  }, [account]);
 
   useAnnouncement(hasBecomePro ? 'Pro is active' : null);
   // Only while focused: Pro can arrive when Sign-in is on top, and going back would close that.

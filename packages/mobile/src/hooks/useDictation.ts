@@ -45,6 +45,13 @@ export function useDictation(onTranscript: (text: string) => void): DictationSta
     };
   }, [store, cancelDictation]);
 
+  const isActive = state.phase === 'recording' || state.phase === 'transcribing';
+  useEffect(() => {
+    if (!isActive) return undefined;
+    device.setState({ isDictating: true });
+    return () => device.setState({ isDictating: false });
+  }, [device, isActive]);
+
   // The microphone never stays on out of sight, and what was said so far is still transcribed.
   useEffect(
     () =>

@@ -5,7 +5,7 @@ import { EMPTY_EVIDENCE_DRAFT, getFilledKinds, type EvidenceDraft } from '@/doma
 import { getSessionHref } from './routes';
 import { useAppContext } from './useAppContext';
 
-/** Returns a function that opens the Add evidence sheet, with `prefill` in its form. */
+/** Returns a function that opens the Add evidence sheet, with `prefill` if its form is empty. */
 export function useEvidenceSheet(sessionId: string): (prefill?: Partial<EvidenceDraft>) => void {
   const { drafts } = useAppContext().stores;
   const router = useRouter();
@@ -13,9 +13,10 @@ export function useEvidenceSheet(sessionId: string): (prefill?: Partial<Evidence
   return (prefill) => {
     const { sessionDrafts, updateSessionDraft } = drafts.getState();
     const draft = sessionDrafts[sessionId]?.evidence ?? EMPTY_EVIDENCE_DRAFT;
-    // A half-typed entry keeps the question that it answers.
-    const base = getFilledKinds(draft).length > 0 ? draft : { ...draft, followUpQuestion: null };
-    updateSessionDraft(sessionId, { evidence: { ...base, ...prefill } });
+    // A half-typed entry keeps its text and the question that it answers.
+    if (getFilledKinds(draft).length === 0) {
+      updateSessionDraft(sessionId, { evidence: { ...draft, followUpQuestion: null, ...prefill } });
+    }
     router.navigate(getSessionHref(sessionId, 'evidence'));
   };
 }

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { sendFeedback, type Feedback } from '@/api/endpoints/assistant';
-import { formatAnswerText } from '@/domain/turns';
+import { formatAnswerText } from '@/domain/answerText';
 import type { Turn } from '@/domain/session';
 
 import { useAppContext } from './useAppContext';

@@ -19,9 +19,9 @@ export function useRefusalEdit(session: Session, turn: Turn): RefusalEdit {
   const { drafts } = useAppContext().stores;
   const router = useRouter();
   const openEvidenceSheet = useEvidenceSheet(session.id);
-  const [refusedEvidence] = isNarrowingTurn(session, turn)
-    ? getTurnEvidence(session, turn.index)
-    : [];
+  const refusedItems = isNarrowingTurn(session, turn) ? getTurnEvidence(session, turn.index) : [];
+  const [refusedEvidence] = refusedItems;
+  const note = refusedItems.flatMap((item) => item.note ?? []).join('\n');
 
   function editQuestion(question: string): void {
     const state = drafts.getState();
@@ -38,7 +38,7 @@ export function useRefusalEdit(session: Session, turn: Turn): RefusalEdit {
     editLabel: refusedEvidence ? 'Edit evidence' : 'Edit question',
     editRefusedText: () =>
       refusedEvidence
-        ? openEvidenceSheet(createEvidenceDraft(refusedEvidence))
+        ? openEvidenceSheet({ ...createEvidenceDraft(refusedEvidence), note })
         : editQuestion(turn.question),
     editQuestion,
   };

@@ -10,7 +10,7 @@ export function useSessionDeletion(): (session: Session) => Promise<boolean> {
 
   return useCallback(
     async (session) => {
-      const { ownerId, deleteSession } = stores.logbook.getState();
+      const { ownerId, deleteSession, updateSession } = stores.logbook.getState();
       const scope = ownerId ? 'from every phone on your account' : 'from this phone';
       const isConfirmed = await services.confirmDialog.requestConfirmation({
         title: 'Delete this session?',
@@ -21,6 +21,11 @@ export function useSessionDeletion(): (session: Session) => Promise<boolean> {
       if (isConfirmed) {
         deleteSession(session.id);
         stores.drafts.getState().removeSessionDraft(session.id);
+        // A conflict copy whose original is deleted becomes an ordinary session.
+        for (const { id, conflictOfId } of stores.logbook.getState().sessions.values()) {
+          if (conflictOfId === session.id)
+            updateSession(id, (copy) => ({ ...copy, conflictOfId: null }));
+        }
       }
       return isConfirmed;
     },

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { hasUnsyncedChange } from '@/domain/sync';
-import type { Rejection } from '@/stores/sync/pushChanges';
+import { countUnsyncedSessions } from '@/domain/sync';
+import { listCurrentRejections, type Rejection } from '@/stores/sync/pushChanges';
 
 import { useAppStore } from './useAppStore';
 
@@ -24,11 +24,8 @@ export function useSyncStatus(): SyncStatus {
   const sessions = useAppStore('logbook', (state) => state.sessions);
   const hasLoadFailed = useAppStore('logbook', (state) => state.loadState === 'failed');
   const { isSyncing, hasSynced, error, ...sync } = useAppStore('sync', (state) => state);
-  const pendingCount = useMemo(
-    () => [...sessions.values()].filter(hasUnsyncedChange).length,
-    [sessions],
-  );
-  const rejections = sync.rejections.filter(({ session }) => sessions.get(session.id) === session);
+  const pendingCount = useMemo(() => countUnsyncedSessions(sessions.values()), [sessions]);
+  const rejections = listCurrentRejections(sync.rejections, sessions);
 
   function getKind(): SyncStatusKind {
     if (!hasUser) return 'signedOut';

@@ -1,7 +1,7 @@
-import { startOfTomorrow } from 'date-fns';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { formatDateKey } from '@/domain/daily/items';
+import { formatDateKey } from '@/domain/dates';
 
 import { useAppContext } from './useAppContext';
 

@@ -23,12 +23,12 @@ export function useWorkingNavigation(session: Session, retryTurn: () => Promise<
   }, [hasEnded, isFocused, router, sessionId]);
 
   // After a 402, a retry opens the Paywall and sends the request again if the user subscribes.
-  const openPaywall = useEffectEvent(retryTurn);
+  const runRetry = useEffectEvent(retryTurn);
   const hasOpenedPaywall = useRef(false);
   useEffect(() => {
     if (hasOpenedPaywall.current || !hasErrorCode(error, 'payment_required')) return;
     hasOpenedPaywall.current = true;
-    void openPaywall();
+    void runRetry();
   }, [error]);
 
   // Cancel and Android's back button both only close the screen.

@@ -26,8 +26,6 @@ function speakChunk(chunk: string, { rate, signal }: SpeechOptions): Promise<boo
   return new Promise<boolean>((resolve, reject) => {
     signal.addEventListener('abort', stopSpeech);
     ExpoSpeech.speak(chunk, {
-      // Android passes this to Locale(language), which does not parse a region such as "en-US".
-      language: 'en',
       rate,
       // An Android engine that is still initializing queues the utterance and ignores stop().
       onStart: () => {

@@ -41,6 +41,8 @@ export interface AccountState extends z.infer<typeof accountSchema> {
   deleteAccount(): Promise<void>;
   /** Fetches the user, and sends it the device's free diagnosis flag. Rejects with an ApiError. */
   refreshUser(): Promise<void>;
+  /** Like `refreshUser`, but keeps the cached user when the request cannot be made or fails. */
+  tryRefreshUser(): Promise<void>;
   setUser(user: User): void;
   markFreeDiagnosisUsed(): void;
   /** Records an HTTP 402: the server sees neither Pro nor a free turn, whatever is cached. */
@@ -67,16 +69,13 @@ export function createAccountStore(
     store.setState({ user, freeDiagnosisUsed: state.freeDiagnosisUsed || user.freeDiagnosisUsed });
   }
 
-  function runInBackground(request: Promise<void>): void {
-    request.catch((error: unknown) => {
-      // An ApiError is expected on a weak connection, and the user has nothing to do about it.
-      if (!(error instanceof ApiError)) services.errorReporter.reportError(error);
-    });
+  /** An ApiError is expected on a weak connection, and the user has nothing to do about it. */
+  function reportUnexpectedError(error: unknown): void {
+    if (!(error instanceof ApiError)) services.errorReporter.reportError(error);
   }
 
   function refreshUserInBackground(): void {
-    const { token, refreshUser } = store.getState();
-    if (token && device.getState().isOnline) runInBackground(refreshUser());
+    void store.getState().tryRefreshUser();
   }
 
   function discardRefusedToken(): void {
@@ -114,7 +113,7 @@ export function createAccountStore(
       const { user, token } = get();
       if (!user) return;
       set({ user: null, token: null });
-      if (token) runInBackground(revokeToken(apiClient, token));
+      if (token) revokeToken(apiClient, token).catch(reportUnexpectedError);
       await Promise.all([removeToken(user.id), logbook.getState().openLogbook(null)]);
     },
 
@@ -136,6 +135,11 @@ export function createAccountStore(
       applyUser(await request, requestNumber);
     },
 
+    tryRefreshUser: async () => {
+      const { token, refreshUser } = get();
+      if (token && device.getState().isOnline) await refreshUser().catch(reportUnexpectedError);
+    },
+
     setUser: (user) => applyUser(user, ++lastRequestNumber),
 
     markFreeDiagnosisUsed: () => {
@@ -150,7 +154,12 @@ export function createAccountStore(
     },
   }));
 
-  apiClient.http.use(createAuthMiddleware(store.getState, discardRefusedToken));
+  apiClient.http.use(
+    createAuthMiddleware(store.getState, {
+      onTokenRefused: discardRefusedToken,
+      onPaymentRequired: store.getState().markPaymentRequired,
+    }),
+  );
   subscribeToResume(device, refreshUserInBackground);
   return store;
 }

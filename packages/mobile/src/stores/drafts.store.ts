@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { EMPTY_EVIDENCE_DRAFT, MEASUREMENT_UNITS, type EvidenceDraft } from '@/domain/evidence';
 import type { UnitDetails } from '@/domain/session';
@@ -41,6 +42,13 @@ export const EMPTY_SESSION_DRAFT: SessionDraft = {
   evidence: EMPTY_EVIDENCE_DRAFT,
 };
 
+const EMPTY_FORMS: Omit<Drafts, 'sessionDrafts'> = {
+  kind: 'diagnose',
+  question: '',
+  unit: { equipmentType: 'elevator' },
+  job: { title: '', unit: { equipmentType: 'elevator' } },
+};
+
 /** Typed text that survives a closed sheet and a restart. */
 export interface DraftsState extends Drafts {
   loadDrafts(): Promise<void>;
@@ -48,27 +56,27 @@ export interface DraftsState extends Drafts {
   updateConsoleUnit(changes: Partial<UnitDetails>): void;
   /** Clears the question and the unit, and keeps the equipment type and the kind. */
   clearConsole(): void;
+  /** Clears the Console and the Log a job form, which the next user of the phone would see. */
+  clearForms(): void;
   updateJob(changes: Partial<Drafts['job']>): void;
   updateSessionDraft(sessionId: string, changes: Partial<SessionDraft>): void;
   removeSessionDraft(sessionId: string): void;
 }
 
 function isEmptyDraft({ question, feedbackComment, evidence }: SessionDraft): boolean {
-  return question === '' && feedbackComment === '' && evidence === EMPTY_EVIDENCE_DRAFT;
+  return question === '' && feedbackComment === '' && shallow(evidence, EMPTY_EVIDENCE_DRAFT);
 }
 
 export function createDraftsStore({ storage }: StoreDependencies): StoreApi<DraftsState> {
   return createStore<DraftsState>((set, get, store) => ({
-    kind: 'diagnose',
-    question: '',
-    unit: { equipmentType: 'elevator' },
-    job: { title: '', unit: { equipmentType: 'elevator' } },
+    ...EMPTY_FORMS,
     sessionDrafts: {},
 
     loadDrafts: () => persistStore(store, storage, 'drafts', draftsSchema),
     updateConsole: (changes) => set(changes),
     updateConsoleUnit: (changes) => set({ unit: changeUnit(get().unit, changes) }),
     clearConsole: () => set({ question: '', unit: { equipmentType: get().unit.equipmentType } }),
+    clearForms: () => set(EMPTY_FORMS),
     updateJob: (changes) => set({ job: { ...get().job, ...changes } }),
 
     updateSessionDraft: (sessionId, changes) => {

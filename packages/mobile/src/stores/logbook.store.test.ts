@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { addSampleSession } from '@/testing/accounts';
 import { loadTestDevice, type TestDevice } from '@/testing/device';
 import { buildSession, buildTurn } from '@/testing/sessions';
@@ -88,6 +90,19 @@ test("a guest entry is kept until the account's entry is stored", async () => {
   await flushWrites();
 
   expect(listLogbookKeys()).toEqual([getSessionKey(null, id)]);
+});
+
+test("a guest entry is removed once a failed write of the account's succeeds", async () => {
+  const id = addSampleSession(device);
+  await flushWrites();
+  const { multiSet } = device.keyValueStorage;
+  device.keyValueStorage.multiSet = () => Promise.reject(new Error('Storage is full'));
+  await getLogbook().openLogbook(OWNER_ID);
+
+  device.keyValueStorage.multiSet = multiSet;
+  await flushWrites();
+
+  await waitFor(() => expect(listLogbookKeys()).toEqual([getSessionKey(OWNER_ID, id)]));
 });
 
 test("a guest entry left by an interrupted move does not replace the account's", async () => {

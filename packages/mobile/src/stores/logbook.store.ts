@@ -11,6 +11,7 @@ import { markPending } from '@/domain/sync';
 
 import type { StoreDependencies } from './dependencies';
 import { getLogbookKeyPrefix, getSessionKey, readLogbook } from './storage/logbookEntries';
+import { waitForState } from './waitForState';
 
 export interface LogbookState {
   /** The account whose sessions are open; null for the signed-out user's. */
@@ -41,6 +42,11 @@ export function selectSession(state: LogbookState, sessionId: string): Session |
   return session?.syncState === 'deleted' ? undefined : session;
 }
 
+/** Resolves once the logbook has loaded or has failed to. */
+export function waitForLogbook(logbook: StoreApi<LogbookState>): Promise<void> {
+  return waitForState(logbook, ({ loadState }) => loadState !== 'loading');
+}
+
 export function createLogbookStore({
   storage,
   services,
@@ -67,7 +73,11 @@ export function createLogbookStore({
     async function moveGuestEntries(sessionIds: string[]): Promise<void> {
       const { flushWrites, removeEntry } = storage.getState();
       get().replaceSessions(sessionIds.flatMap((id) => get().sessions.get(id) ?? []));
-      if (await flushWrites()) sessionIds.forEach((id) => removeEntry(getSessionKey(null, id)));
+      await flushWrites();
+      // After a failed write this waits, possibly for long, until a later one succeeds.
+      void waitForState(storage, ({ hasWriteError }) => !hasWriteError).then(() =>
+        sessionIds.forEach((id) => removeEntry(getSessionKey(null, id))),
+      );
     }
 
     return {

@@ -7,7 +7,7 @@ import type { StoreDependencies } from './dependencies';
 import type { LogbookState } from './logbook.store';
 import { loadCursor, type Cursor } from './sync/cursor';
 import { pullChanges } from './sync/pullChanges';
-import { pushChanges, type Rejection } from './sync/pushChanges';
+import { listCurrentRejections, pushChanges, type Rejection } from './sync/pushChanges';
 import { isAborted, type SyncRun } from './sync/syncRun';
 import { startSyncTriggers } from './sync/triggers';
 
@@ -64,15 +64,13 @@ export function createSyncStore(
 
   async function pushAndPull(run: SyncRun): Promise<void> {
     const { sessions } = logbook.getState();
-    const standingRejections = store
-      .getState()
-      .rejections.filter(({ session }) => sessions.get(session.id) === session);
-    const skippedSessions = standingRejections.map(({ session }) => session);
+    const currentRejections = listCurrentRejections(store.getState().rejections, sessions);
+    const skippedSessions = currentRejections.map(({ session }) => session);
     const { rejections, serverError } = await pushChanges(run, skippedSessions);
     const runCursor = cursor ?? (await loadCursor(storage, logbook));
     if (isAborted(run)) return;
     cursor = runCursor;
-    store.setState({ rejections: [...standingRejections, ...rejections] });
+    store.setState({ rejections: [...currentRejections, ...rejections] });
     await pullChanges(run, runCursor);
     if (serverError) throw serverError;
   }

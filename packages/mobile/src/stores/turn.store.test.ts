@@ -137,3 +137,12 @@ test('a turn that was streaming when the app stopped is failed at launch, with i
   expect(turns).toMatchObject([{ state: 'failed', rawText: 'Partial cause' }]);
   turn.getState().cancelTurn();
 });
+
+test('a 402 from the server ends the free entitlement', async () => {
+  const body = JSON.stringify({ code: 'payment_required', message: 'No free turn left' });
+  const { stores } = await loadTestDevice({
+    fetch: async () => new Response(body, { status: 402 }),
+  });
+  stores.turn.getState().startSession(FIELDS, QUESTION);
+  await waitFor(() => expect(stores.account.getState().freeDiagnosisUsed).toBe(true));
+});

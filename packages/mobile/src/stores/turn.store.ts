@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { streamTurn } from '@/api/endpoints/assistant';
 import { ApiError } from '@/api/errors';
+import { formatRawText } from '@/domain/answerText';
 import { findEarlierVisits } from '@/domain/equipmentHistory';
 import type { AnswerLine, NewSession, Session, Turn } from '@/domain/session';
 import { createTurnRequest } from '@/domain/turnRequest';
@@ -9,16 +10,17 @@ import {
   appendRefusedTurn,
   appendTurn,
   applyAnswer,
-  formatRawText,
   isUnsafeTurn,
   removeLastTurn,
+  restartTurn,
   updateTurn,
 } from '@/domain/turns';
+import { getUnitKey } from '@/domain/units';
 
 import type { AccountState } from './account.store';
 import type { StoreDependencies } from './dependencies';
 import type { DraftsState } from './drafts.store';
-import { selectSession, type LogbookState } from './logbook.store';
+import { selectSession, waitForLogbook, type LogbookState } from './logbook.store';
 
 /** The one request in flight, or the last one. The turn's state itself lives in its session. */
 export interface TurnState {
@@ -48,7 +50,7 @@ export function createTurnStore(
   { apiClient, services, createId }: StoreDependencies,
   { logbook, account, drafts }: TurnStores,
 ): StoreApi<TurnState> {
-  let activeRequest: { abortController: AbortController; undo: () => void } | null = null;
+  let activeRequest: { abortController: AbortController; rollBackTurn: () => void } | null = null;
   const { addSession, updateSession, deleteSession } = logbook.getState();
   const getSession = (id: string): Session | undefined => selectSession(logbook.getState(), id);
 
@@ -60,17 +62,19 @@ export function createTurnStore(
     }
   }
 
-  async function streamLastTurn(sessionId: string, undo: () => void): Promise<void> {
+  async function streamLastTurn(sessionId: string, rollBackTurn: () => void): Promise<void> {
     const session = getSession(sessionId);
     const turn = session?.turns.at(-1);
     if (!session || turn?.state !== 'streaming') return;
 
-    const request = { abortController: new AbortController(), undo };
+    const request = { abortController: new AbortController(), rollBackTurn };
     activeRequest = request;
     store.setState({ activeSessionId: sessionId, turnId: turn.id, lines: [], error: null });
     const saveTurn = (changes: Partial<Turn>): void =>
       updateSession(sessionId, (current) => updateTurn(current, turn.id, changes));
 
+    // The unit's history is complete only once the logbook has loaded.
+    if (getUnitKey(session)) await waitForLogbook(logbook);
     const { sessions } = logbook.getState();
     const visits = findEarlierVisits(sessions.values(), session, session.createdAt);
     const body = createTurnRequest(session, turn, visits);
@@ -87,7 +91,7 @@ export function createTurnStore(
       });
       if (activeRequest !== request) return;
       saveTurn({ historyVisitCount: body.equipmentHistory?.length });
-      updateSession(sessionId, (current) => applyAnswer(current, turn.id, answer, createId));
+      updateSession(sessionId, (current) => applyAnswer(current, turn, answer, createId));
       if (!answer.refused) {
         account.getState().markFreeDiagnosisUsed();
         clearAnsweredDraft(turn);
@@ -102,7 +106,7 @@ export function createTurnStore(
     store.setState({ activeSessionId: null });
   }
 
-  function askQuestion(sessionId: string, question: string, undo: () => void): void {
+  function askQuestion(sessionId: string, question: string, rollBackTurn: () => void): void {
     store.getState().cancelTurn();
     const fields = {
       id: createId(),
@@ -114,7 +118,7 @@ export function createTurnStore(
         ? appendRefusedTurn(session, fields)
         : appendTurn(session, fields, 'streaming'),
     );
-    void streamLastTurn(sessionId, undo);
+    void streamLastTurn(sessionId, rollBackTurn);
   }
 
   const store = createStore<TurnState>((set, get) => ({
@@ -136,10 +140,10 @@ export function createTurnStore(
       const failedTurn = getSession(sessionId)?.turns.at(-1);
       if (failedTurn?.state !== 'failed') return;
       get().cancelTurn();
-      const saveTurn = (turn: Turn): void =>
-        updateSession(sessionId, (session) => updateTurn(session, turn.id, turn));
-      saveTurn({ ...failedTurn, state: 'streaming' });
-      void streamLastTurn(sessionId, () => saveTurn(failedTurn));
+      updateSession(sessionId, (session) => restartTurn(session, failedTurn));
+      void streamLastTurn(sessionId, () =>
+        updateSession(sessionId, (session) => updateTurn(session, failedTurn.id, failedTurn)),
+      );
     },
 
     cancelTurn: () => {
@@ -147,7 +151,7 @@ export function createTurnStore(
       if (!request) return;
       activeRequest = null;
       request.abortController.abort();
-      request.undo();
+      request.rollBackTurn();
       set({ activeSessionId: null, turnId: null, lines: [] });
     },
   }));

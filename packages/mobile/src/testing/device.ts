@@ -5,6 +5,7 @@ import type { AppContextValue } from '@/hooks/useAppContext';
 import type { SecureStorage } from '@/services/secureStorage';
 import type { Services } from '@/services/services';
 import { createStores, loadStores } from '@/stores/createStores';
+import { waitForLogbook } from '@/stores/logbook.store';
 
 import { createFakeBilling } from '../../../../dev/services/billing';
 import { createFakeNotifications } from '../../../../dev/services/notifications';
@@ -59,11 +60,8 @@ export function createTestDevice({
 export async function loadTestDevice(options?: TestDeviceOptions): Promise<TestDevice> {
   const device = createTestDevice(options);
   const { settings, logbook } = device.stores;
-  const logbookLoaded = new Promise<void>((resolve) =>
-    logbook.subscribe(({ loadState }) => loadState !== 'loading' && resolve()),
-  );
   await loadStores(device.stores);
-  await logbookLoaded;
+  await waitForLogbook(logbook);
   settings.getState().updateSettings({ aiConsent: 'granted' });
   return device;
 }

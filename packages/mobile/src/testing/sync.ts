@@ -38,7 +38,7 @@ export async function loadSyncDevice(options?: TestDeviceOptions): Promise<SyncD
   const server: SyncDevice['server'] = {
     getPage: jest.fn(async (cursor) => buildPage({ cursor })),
     putSession: jest.fn(async (session) => ({ ...session, revision: (session.revision ?? 0) + 1 })),
-    deleteSession: jest.fn(async (id) => ({ id, deleted: true, revision: 1, updatedAt })),
+    deleteSession: jest.fn(async (id) => ({ id, deleted: true as const, revision: 1, updatedAt })),
   };
 
   async function routeRequest(request: Request): Promise<object> {

@@ -92,3 +92,9 @@ test('keeps the wait of a rate-limited response', async () => {
   );
   expect(await outcome).toMatchObject({ details: { retryAfterSeconds: 90 } });
 });
+
+test('times out when the body neither yields nor fails', async () => {
+  const { outcome } = sendTurn(async () => new Response(new ReadableStream()));
+  await jest.advanceTimersByTimeAsync(EVENT_TIMEOUT_MS + 1);
+  expect(await outcome).toMatchObject({ code: 'stream_timeout' });
+});

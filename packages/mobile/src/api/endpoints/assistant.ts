@@ -15,12 +15,21 @@ type TurnEvent = Schemas['LineEvent'] | Schemas['ResultEvent'] | Schemas['ErrorE
 export type Feedback = Schemas['FeedbackRequest'];
 
 /** Yields the events of an SSE body. Keep-alive comments yield nothing. */
-async function* readEvents(body: ReadableStream<Uint8Array>): AsyncGenerator<TurnEvent> {
+async function* readEvents(
+  body: ReadableStream<Uint8Array>,
+  signal: AbortSignal,
+): AsyncGenerator<TurnEvent> {
   const events: TurnEvent[] = [];
   const parser = createParser({ onEvent: ({ data }) => events.push(JSON.parse(data)) });
   const decoder = new TextDecoder();
   const reader = body.getReader();
-  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+  // On iOS, a read never settles if the connection failed before the first one.
+  const aborted = new Promise<{ done: true }>((resolve) =>
+    signal.addEventListener('abort', () => resolve({ done: true })),
+  );
+  for (;;) {
+    const chunk = await Promise.race([reader.read(), aborted]);
+    if (chunk.done) return;
     parser.feed(decoder.decode(chunk.value, { stream: true }));
     yield* events.splice(0);
   }
@@ -54,7 +63,7 @@ export async function streamTurn(
   let lastEvent: TurnEvent | undefined;
   let cause: unknown;
   try {
-    for await (lastEvent of readEvents(body)) {
+    for await (lastEvent of readEvents(body, abortController.signal)) {
       if (lastEvent.type !== 'line') break;
       clearTimeout(timer);
       timer = startTimer();

@@ -7,8 +7,8 @@ export type SyncPage = components['schemas']['SyncPage'];
 /** What the server holds for a session ID after a write. */
 export type StoredState = RemoteSession | components['schemas']['SessionTombstone'];
 
-/** A full page is about 500 kB, which takes most of a minute on a weak connection. */
-const PAGE_TIMEOUT_MS = 60_000;
+/** A full page or a large session is about 500 kB, which takes most of a minute on a weak connection. */
+const TRANSFER_TIMEOUT_MS = 60_000;
 
 export function getSyncPage(
   { http }: ApiClient,
@@ -17,7 +17,7 @@ export function getSyncPage(
 ): Promise<SyncPage> {
   return sendRequest((signal) => http.GET('/sync', { params: { query: { since } }, signal }), {
     abortController,
-    timeoutMs: PAGE_TIMEOUT_MS,
+    timeoutMs: TRANSFER_TIMEOUT_MS,
   });
 }
 
@@ -29,6 +29,7 @@ export function putSession(
   const params = { path: { id: session.id } };
   return sendRequest((signal) => http.PUT('/sessions/{id}', { params, body: session, signal }), {
     abortController,
+    timeoutMs: TRANSFER_TIMEOUT_MS,
   });
 }
 

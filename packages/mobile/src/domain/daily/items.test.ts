@@ -1,11 +1,12 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import fc from 'fast-check';
 
 import { runInTimeZone, TEST_TIME_ZONES } from '@/testing/timeZone';
 
+import { formatDateKey } from '../dates';
 import { EQUIPMENT_LABELS } from '../labels';
 import { isUnsafeRequest } from '../safetyFilter';
-import { formatDateKey, getDailyItem, isDateKey, listRecentItems } from './items';
+import { getDailyItem, isDateKey, listRecentItems } from './items';
 
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 50 };
 const instants = fc.date({

@@ -1,5 +1,9 @@
-import { differenceInCalendarDays, format, isValid, parseISO, subDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 
+import { formatDateKey } from '../dates';
 import type { EquipmentType } from '../session';
 import fieldNotes from './field-notes.json';
 import firstChecks from './first-checks.json';
@@ -38,10 +42,6 @@ const CONTENT_BY_TYPE = {
 const TYPE_ROTATION: DailyType[] = ['first_check', 'field_note', 'safety'];
 const ROTATION_START_DATE = '2027-01-01';
 const PAST_DAY_COUNT = 7;
-
-export function formatDateKey(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
-}
 
 export function isDateKey(text: string): boolean {
   const date = parseISO(text);

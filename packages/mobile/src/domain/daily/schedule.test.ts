@@ -2,8 +2,9 @@ import fc from 'fast-check';
 
 import { runInTimeZone, TEST_TIME_ZONES } from '@/testing/timeZone';
 
+import { formatDateKey } from '../dates';
 import { formatTimeOfDay } from '../timeOfDay';
-import { formatDateKey, getDailyItem } from './items';
+import { getDailyItem } from './items';
 import { createDailySchedule, type DailyNotification } from './schedule';
 
 const DAY_MS = 86_400_000;

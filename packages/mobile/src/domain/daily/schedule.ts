@@ -1,7 +1,8 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
+import { formatDateKey } from '../dates';
 import { parseTimeOfDay } from '../timeOfDay';
-import { formatDateKey, getDailyItem, getHeading } from './items';
+import { getDailyItem, getHeading } from './items';
 
 /** Below the limits on pending notifications: 50 on Android and 64 on iOS. */
 export const SCHEDULED_DAY_COUNT = 30;

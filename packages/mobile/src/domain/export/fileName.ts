@@ -1,5 +1,4 @@
-import { format } from 'date-fns/format';
-
+import { formatDateKey } from '../dates';
 import { getDisplayTitle, type Session } from '../session';
 import { truncateText } from '../text';
 import { formatUnitName } from '../units';
@@ -13,6 +12,6 @@ export function createPdfFileName(session: Session): string {
     .normalize('NFC')
     .match(/[\p{L}\p{M}\p{N}]+/gu);
   const description = truncateText(words?.join('-') ?? '', MAX_DESCRIPTION_LENGTH);
-  const name = `Hoistwise-${format(session.createdAt, 'yyyy-MM-dd')}-${description}`;
+  const name = `Hoistwise-${formatDateKey(session.createdAt)}-${description}`;
   return `${name.replace(/-$/, '')}.pdf`;
 }

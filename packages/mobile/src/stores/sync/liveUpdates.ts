@@ -1,33 +1,23 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { subscribeToEvents, type AccountEvent } from '@/api/endpoints/events';
-import { ApiError } from '@/api/errors';
 
 import type { AccountState } from '../account.store';
 import type { StoreDependencies } from '../dependencies';
 
 /** Listens to /events while signed in, online and in the foreground. Returns its stop function. */
 export function startLiveUpdates(
-  { apiClient, device, services }: StoreDependencies,
+  { apiClient, device }: StoreDependencies,
   account: StoreApi<AccountState>,
   onLogbookChange: () => void,
 ): () => void {
   let subscribedToken: string | null = null;
   let closeSocket: (() => void) | undefined;
 
-  async function refreshUser(): Promise<void> {
-    try {
-      await account.getState().refreshUser();
-    } catch (error) {
-      // After a failed request, the next connection refreshes the user again.
-      if (!(error instanceof ApiError)) services.errorReporter.reportError(error);
-    }
-  }
-
   function handleEvent(event: AccountEvent): void {
     if (event === 'ready' || event === 'logbook') onLogbookChange();
     // For `unauthorized`, the 401 response makes the account store drop the token.
-    if (event !== 'logbook') void refreshUser();
+    if (event !== 'logbook') void account.getState().tryRefreshUser();
   }
 
   function updateSubscription(): void {
