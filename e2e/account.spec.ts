@@ -5,12 +5,15 @@ import {
   completeSignIn,
   createUniqueEmail,
   expect,
+  getDiagnosis,
   openApp,
+  openTab,
   queryDatabase,
   signIn,
+  STALL_QUESTION,
+  submitQuestion,
   test,
 } from './support';
-import { getDiagnosis, openTab, STALL_QUESTION, submitQuestion } from './support/session';
 
 let email: string;
 

@@ -1,5 +1,4 @@
-import { expect, openApp, signIn, test } from '../support';
-import { openTab } from '../support/session';
+import { expect, openApp, openTab, signIn, test } from '../support';
 
 test('acceptance 11: signing in on a fresh install recovers the logbook and Pro', async ({
   page,
