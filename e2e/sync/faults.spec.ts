@@ -20,7 +20,9 @@ function countSyncedSessions(device: NodeDevice): number {
 }
 
 /** A fetch that runs `causeFault` while one of the PUT requests is in flight. */
-function createInterruptedFetch(causeFault: () => Promise<unknown>) {
+function createInterruptedFetch(
+  causeFault: () => Promise<unknown>,
+): (request: Request) => Promise<Response> {
   let putCount = 0;
   return async (request: Request): Promise<Response> => {
     const isInterrupted = request.method === 'PUT' && ++putCount === INTERRUPTED_REQUEST_NUMBER;
