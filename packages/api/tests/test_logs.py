@@ -5,6 +5,7 @@ from uuid import uuid4
 import httpx2
 import pytest
 from sqlalchemy import Integer, cast, literal, select
+from websockets.sync.client import connect
 
 from hoistwise.database import DatabaseSession
 from hoistwise.logs import configure_logging
@@ -85,3 +86,16 @@ def test_library_warning_is_logged_without_its_arguments(capture_logs):
     output = capture_logs(lambda: logging.getLogger("library").warning("Invalid: %s", USER_TEXT))
 
     assert json.loads(output)["event"] == "Invalid: %s"
+
+
+def test_websocket_is_logged_without_its_address_and_query(app, capture_logs):
+    def open_socket():
+        with serve_app(app) as base_url:
+            url = f"{base_url.replace('http', 'ws')}/events?query={USER_TEXT}"
+            with connect(url, proxy=None):
+                pass
+
+    output = capture_logs(open_socket)
+
+    assert USER_TEXT not in output
+    assert "127.0.0.1" not in output

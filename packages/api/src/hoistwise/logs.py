@@ -43,6 +43,11 @@ def redact_library_message(_logger: WrappedLogger, _method: str, event: EventDic
     return event
 
 
+def filter_websocket_access(record: logging.LogRecord) -> bool:
+    """Drop uvicorn's WebSocket access line, which has the client address and the query string."""
+    return '"WebSocket ' not in str(record.msg)
+
+
 def configure_logging() -> None:
     shared_processors: list[Processor] = [
         structlog.stdlib.add_log_level,
@@ -70,3 +75,4 @@ def configure_logging() -> None:
     logging.getLogger("uvicorn").handlers.clear()
     logging.getLogger("uvicorn").propagate = True
     logging.getLogger("uvicorn.access").disabled = True
+    logging.getLogger("uvicorn.error").addFilter(filter_websocket_access)
