@@ -95,13 +95,13 @@ async def session_factory(settings):
 
 
 @pytest.fixture
-def purchase_verifiers():
+def store_verifiers():
     return {}
 
 
 @pytest.fixture
-def app(settings, purchase_verifiers):
-    return create_app(settings, purchase_verifiers)
+def app(settings, store_verifiers):
+    return create_app(settings, store_verifiers)
 
 
 @pytest.fixture

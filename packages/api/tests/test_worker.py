@@ -10,8 +10,8 @@ from hoistwise.worker import create_worker
 
 
 @pytest.fixture
-def worker(settings, purchase_verifiers):
-    with create_worker(settings, purchase_verifiers) as worker:
+def worker(settings, store_verifiers):
+    with create_worker(settings, store_verifiers) as worker:
         yield worker
 
 

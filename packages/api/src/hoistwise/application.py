@@ -54,8 +54,8 @@ def create_unconfigured_app() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings, purchase_verifiers: StoreVerifiers) -> FastAPI:
+def create_app(settings: Settings, store_verifiers: StoreVerifiers) -> FastAPI:
     app = create_unconfigured_app()
     app.state.settings = settings
-    app.state.store_verifiers = purchase_verifiers
+    app.state.store_verifiers = store_verifiers
     return app

@@ -22,7 +22,7 @@ def replace_celery_logging(**_signal_arguments: object) -> None:
     configure_logging()
 
 
-def create_worker(settings: Settings, purchase_verifiers: StoreVerifiers) -> Celery:
+def create_worker(settings: Settings, store_verifiers: StoreVerifiers) -> Celery:
     worker = Celery("hoistwise", broker=settings.celery_broker_url.get_secret_value())
     worker.conf.update(beat_schedule=BEAT_SCHEDULE, task_ignore_result=True)
 
@@ -32,7 +32,7 @@ def create_worker(settings: Settings, purchase_verifiers: StoreVerifiers) -> Cel
 
     @worker.task(name="refresh_subscriptions", shared=False)
     def refresh_subscriptions() -> None:
-        asyncio.run(jobs.refresh_store_subscriptions(settings, purchase_verifiers))
+        asyncio.run(jobs.refresh_store_subscriptions(settings, store_verifiers))
 
     @worker.task(name="purge_consumed_messages", shared=False)
     def purge_consumed_messages() -> None:

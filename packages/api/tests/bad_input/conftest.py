@@ -8,7 +8,7 @@ from tests.auth.conftest import inbox  # noqa: F401
 
 
 @pytest.fixture
-def purchase_verifiers():
+def store_verifiers():
     return create_fake_verifiers()
 
 

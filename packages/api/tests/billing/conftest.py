@@ -101,7 +101,7 @@ def store_environment(monkeypatch, tmp_path, apple):
 
 
 @pytest.fixture
-def purchase_verifiers(store_environment, apple):
+def store_verifiers(store_environment, apple):
     settings = StoreSettings()
     return {
         "apple": AppleVerifier(settings.app_store, apple.chain.root.der),

@@ -3,7 +3,9 @@ from datetime import datetime
 
 import psycopg
 import pytest
+from sqlalchemy import delete
 
+from hoistwise.modules.auth.models import User
 from hoistwise.modules.billing.router import PURCHASES_PER_USER_PER_MINUTE
 from hoistwise.modules.events.service import NOTIFICATION_CHANNEL, Notification
 from tests.billing.conftest import get_date
@@ -161,3 +163,18 @@ def test_purchases_are_rate_limited(google, send_purchase):
         send_purchase(google, "..")
 
     assert send_purchase(google, "..").status_code == 429
+
+
+def test_account_deleted_during_verification_is_unauthorized(
+    google, store_verifiers, send_purchase, engine, monkeypatch
+):
+    verify_purchase = store_verifiers["google"].verify_purchase
+
+    def delete_account_and_verify(token):
+        with engine.begin() as connection:
+            connection.execute(delete(User))
+        return verify_purchase(token)
+
+    monkeypatch.setattr(store_verifiers["google"], "verify_purchase", delete_account_and_verify)
+
+    assert send_purchase(google, google.create_purchase()).status_code == 401

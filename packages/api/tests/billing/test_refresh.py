@@ -1,6 +1,9 @@
+from unittest.mock import Mock
+
 import pytest
 from sqlalchemy import update
 
+from hoistwise.modules.billing.errors import InvalidPurchaseError
 from hoistwise.modules.billing.models import UNCONFIRMED_RENEWAL_PERIOD, Purchase
 from hoistwise.modules.billing.refresh import refresh_subscriptions
 from tests.billing.conftest import get_date
@@ -9,8 +12,8 @@ pytestmark = pytest.mark.anyio
 
 
 @pytest.fixture
-def run_job(session_factory, purchase_verifiers):
-    return lambda: refresh_subscriptions(session_factory, purchase_verifiers)
+def run_job(session_factory, store_verifiers):
+    return lambda: refresh_subscriptions(session_factory, store_verifiers)
 
 
 @pytest.fixture
@@ -118,3 +121,17 @@ async def test_outage_of_one_store_does_not_stop_the_other(
     await run_job()
 
     assert get_user().pro_expires_at == expires_at
+
+
+async def test_purchase_unknown_to_the_store_is_fetched_once_a_day(
+    store, store_verifiers, subscribe, set_checked_at, run_job, monkeypatch
+):
+    subscribe(get_date(20))
+    set_checked_at(get_date(-2))
+    fetch_status = Mock(side_effect=InvalidPurchaseError)
+    monkeypatch.setattr(store_verifiers[store.name], "fetch_status", fetch_status)
+
+    await run_job()
+    await run_job()
+
+    assert fetch_status.call_count == 1

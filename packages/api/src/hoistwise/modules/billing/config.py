@@ -2,8 +2,9 @@
 
 from pathlib import Path
 
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import SettingsConfigDict
 
+from hoistwise.config import EnvironmentSettings
 from hoistwise.modules.billing.apple import AppleSettings, AppleVerifier
 from hoistwise.modules.billing.google_play import GoogleSettings, GoogleVerifier
 from hoistwise.modules.billing.verifiers import Store, StoreVerifier, StoreVerifiers
@@ -12,15 +13,10 @@ from hoistwise.modules.billing.verifiers import Store, StoreVerifier, StoreVerif
 APPLE_ROOT_CERTIFICATE_PATH = Path(__file__).with_name("AppleRootCA-G3.cer")
 
 
-class StoreSettings(BaseSettings):
+class StoreSettings(EnvironmentSettings):
     """Reads APP_STORE_* and PLAY_STORE_*. Each group is either absent or complete."""
 
-    model_config = SettingsConfigDict(
-        env_nested_delimiter="_",
-        env_nested_max_split=1,
-        env_ignore_empty=True,
-        hide_input_in_errors=True,
-    )
+    model_config = SettingsConfigDict(env_nested_delimiter="_", env_nested_max_split=1)
 
     app_store: AppleSettings | None = None
     play_store: GoogleSettings | None = None

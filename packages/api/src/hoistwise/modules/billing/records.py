@@ -4,10 +4,11 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hoistwise.errors import UnauthorizedError
 from hoistwise.modules.auth.models import User
 from hoistwise.modules.billing.models import Purchase
 from hoistwise.modules.billing.verifiers import Store, SubscriptionStatus
@@ -31,7 +32,9 @@ async def record_status(
         or await find_owner_id(database, store, status.purchase_id)
         or await find_owner_id(database, store, status.replaced_purchase_id)
     )
-    if owner_id is None:
+    if owner_id is None or not await lock_account_key(database, owner_id):
+        if new_owner_id:
+            raise UnauthorizedError
         return
 
     purchase = await lock_purchase(database, store, status.purchase_id, owner_id, checked_at)
@@ -48,6 +51,23 @@ async def record_status(
         affected_user_ids.add(replaced.user_id)
 
     await update_pro_expiry(database, affected_user_ids)
+
+
+async def lock_account_key(database: AsyncSession, user_id: UUID) -> bool:
+    """Block the account's deletion until the transaction ends; False if it is already deleted."""
+    query = select(User.id).where(User.id == user_id).with_for_update(read=True, key_share=True)
+    return await database.scalar(query) is not None
+
+
+async def update_checked_at(
+    database: AsyncSession, store: Store, purchase_id: str, checked_at: datetime
+) -> None:
+    await database.execute(
+        update(Purchase)
+        .where(Purchase.store == store, Purchase.purchase_id == purchase_id)
+        .where(Purchase.checked_at < checked_at)
+        .values(checked_at=checked_at)
+    )
 
 
 def apply_status(purchase: Purchase, status: SubscriptionStatus, checked_at: datetime) -> None:

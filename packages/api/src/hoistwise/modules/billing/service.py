@@ -14,7 +14,7 @@ import structlog
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hoistwise.modules.billing.errors import InvalidPurchaseError, StoreNotConfiguredError
-from hoistwise.modules.billing.records import record_status
+from hoistwise.modules.billing.records import record_status, update_checked_at
 from hoistwise.modules.billing.verifiers import Store, StoreVerifier, StoreVerifiers
 
 STORE_THREAD_COUNT = 16
@@ -54,6 +54,7 @@ async def refresh_purchase(
     except InvalidPurchaseError:
         # A retry cannot succeed. The period that is already recorded stays paid for.
         logger.warning("purchase_unknown_to_store", store=store)
+        await update_checked_at(database, store, purchase_id, checked_at)
         return
     await record_status(database, store, status, checked_at)
 
