@@ -34,6 +34,8 @@ def test_empty_required_setting_is_named_in_the_error(monkeypatch, name):
     ("name", "value"),
     [
         ("JWT_SECRET", "changeme"),
+        ("JWT_SECRET", "changeme" * 4),
+        ("EMAIL_FROM", "Hoistwise"),
         ("DATABASE_URL", "sqlite:///hoistwise.db"),
         ("SMTP_URL", "https://mail.example.com"),
         ("MODEL_BASE_URL", "model.example.com"),

@@ -3,10 +3,10 @@
 from typing import Annotated
 
 from pydantic import (
+    AfterValidator,
     AnyHttpUrl,
     AnyUrl,
     Field,
-    NameEmail,
     NonNegativeInt,
     PositiveFloat,
     PositiveInt,
@@ -15,9 +15,21 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+MIN_DISTINCT_SECRET_CHARACTERS = 8
+# pydantic's email types reject special-use domains such as localhost and .test.
+ADDRESS_PATTERN = r"[^\s<>@]+@[^\s<>@]+"
+
+
+def reject_repetitive_secret(secret: SecretStr) -> SecretStr:
+    if len(set(secret.get_secret_value())) < MIN_DISTINCT_SECRET_CHARACTERS:
+        raise ValueError(f"must have at least {MIN_DISTINCT_SECRET_CHARACTERS} distinct characters")
+    return secret
+
+
 NonEmptyString = Annotated[str, Field(min_length=1)]
 DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
-JwtSecret = Annotated[SecretStr, Field(min_length=32)]
+JwtSecret = Annotated[SecretStr, Field(min_length=32), AfterValidator(reject_repetitive_secret)]
+Mailbox = Annotated[str, Field(pattern=rf"^({ADDRESS_PATTERN}|[^<>\r\n]*<{ADDRESS_PATTERN}>)$")]
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
 
 
@@ -50,7 +62,7 @@ class Settings(DatabaseSettings, ModelSettings):
     jwt_secret: JwtSecret
     transcription_model_name: NonEmptyString
     smtp_url: SmtpUrl = Field(repr=False)
-    email_from: NameEmail
+    email_from: Mailbox
     celery_broker_url: SecretStr
 
     feedback_retention_days: PositiveInt = 180
@@ -63,4 +75,5 @@ class Settings(DatabaseSettings, ModelSettings):
     free_requests_per_ip_per_hour: PositiveInt = 60
     free_requests_per_day: NonNegativeInt = 5_000
     pro_requests_per_minute: PositiveInt = 20
+    turns_per_ip_per_minute: PositiveInt = 120
     feedback_per_ip_per_hour: PositiveInt = 30

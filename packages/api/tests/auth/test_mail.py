@@ -43,6 +43,12 @@ def send_code(client, settings):
     return send
 
 
+@pytest.fixture
+def remote_host(monkeypatch):
+    """Apply the rules for a remote host to the test's loopback server."""
+    monkeypatch.setattr(mail, "LOOPBACK_HOSTS", frozenset())
+
+
 def create_server_context(authority, hostname="127.0.0.1"):
     context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
     authority.issue_cert(hostname).configure_cert(context)
@@ -58,6 +64,7 @@ def test_message_states_the_code_and_its_lifetime(request_code, inbox):
 
 
 @pytest.mark.parametrize(("scheme", "option"), TLS_MODES)
+@pytest.mark.usefixtures("remote_host")
 def test_trusted_certificate_is_accepted(send_code, trusted_authority, scheme, option):
     response = send_code(f"{scheme}://", **{option: create_server_context(trusted_authority)})
 
@@ -65,16 +72,29 @@ def test_trusted_certificate_is_accepted(send_code, trusted_authority, scheme, o
 
 
 @pytest.mark.parametrize(("scheme", "option"), TLS_MODES)
+@pytest.mark.usefixtures("remote_host")
 def test_untrusted_certificate_is_rejected(send_code, trusted_authority, scheme, option):
     response = send_code(f"{scheme}://", **{option: create_server_context(trustme.CA())})
 
     assert response.json()["code"] == "email_unavailable"
 
 
+@pytest.mark.usefixtures("remote_host")
 def test_certificate_of_another_host_is_rejected(send_code, trusted_authority):
     response = send_code(tls_context=create_server_context(trusted_authority, "mail.example.com"))
 
     assert response.json()["code"] == "email_unavailable"
+
+
+def test_loopback_relay_may_have_an_untrusted_certificate(send_code):
+    assert send_code(tls_context=create_server_context(trustme.CA())).status_code == 204
+
+
+@pytest.mark.parametrize("sender", ["sign-in@localhost", "Hoistwise <sign-in@hoistwise.test>"])
+def test_sender_may_have_a_special_use_domain(send_code, settings, sender):
+    settings.email_from = sender
+
+    assert send_code().status_code == 204
 
 
 def test_percent_encoded_credentials_are_decoded(send_code, trusted_authority):
@@ -99,8 +119,7 @@ def test_starttls_is_required_except_on_loopback(url, expected):
     assert mail.requires_starttls(AnyUrl(url)) is expected
 
 
-def test_server_without_required_starttls_receives_no_message(send_code, monkeypatch):
-    monkeypatch.setattr(mail, "LOOPBACK_HOSTS", frozenset())
+def test_server_without_required_starttls_receives_no_message(send_code, remote_host):
     inbox = Inbox()
 
     response = send_code(handler=inbox)

@@ -1,7 +1,7 @@
 """Delivery of the sign-in code by SMTP."""
 
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.utils import formatdate, make_msgid, parseaddr
 from urllib.parse import unquote
 
 import aiosmtplib
@@ -23,11 +23,11 @@ logger = structlog.get_logger()
 
 def build_code_message(settings: Settings, email: str, code: str) -> EmailMessage:
     message = EmailMessage()
-    message["From"] = str(settings.email_from)
+    message["From"] = settings.email_from
     message["To"] = email
     message["Subject"] = f"{code} is your Hoistwise sign-in code"
     message["Date"] = formatdate()
-    message["Message-ID"] = make_msgid(domain=settings.email_from.email.rpartition("@")[2])
+    message["Message-ID"] = make_msgid(domain=parseaddr(settings.email_from)[1].rpartition("@")[2])
     message.set_content(
         f"Your Hoistwise sign-in code is {code}.\n\n"
         f"It works once and expires in {limits.SIGN_IN_CODE_MINUTES} minutes.\n"
@@ -62,6 +62,8 @@ async def send_code_email(settings: Settings, email: str, code: str) -> None:
                 use_tls=url.scheme == "smtps",
                 # None upgrades the connection if the server offers STARTTLS.
                 start_tls=True if requires_starttls(url) else None,
+                # Where plain text is allowed, a self-signed certificate is too.
+                validate_certs=url.scheme == "smtps" or requires_starttls(url),
             )
     except (aiosmtplib.SMTPException, OSError) as error:
         logger.error("smtp_delivery_failed", exc_info=error)
