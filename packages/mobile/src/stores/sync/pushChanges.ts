@@ -28,14 +28,6 @@ export function listCurrentRejections(
   return rejections.filter(({ session }) => sessions.get(session.id) === session);
 }
 
-/** The rejections whose sessions have not changed since. */
-export function filterCurrentRejections(
-  rejections: Rejection[],
-  sessions: ReadonlyMap<string, Session>,
-): Rejection[] {
-  return rejections.filter(({ session }) => sessions.get(session.id) === session);
-}
-
 async function pushSession(run: SyncRun, session: Session): Promise<void> {
   const send = session.syncState === 'deleted' ? deleteSession : putSession;
   const stored = await send(run.apiClient, toRemoteSession(session), run.abortController);
