@@ -105,7 +105,7 @@ FORMULAS = {
     "maximum": ("max(abs(a-b), c)", {"a": (1, "V"), "b": (4, "V"), "c": (9, "mV")}, "V", 3),
     "step count": ("ceil(L/p)", {"L": (4, "ft"), "p": (16, "in")}, "", 3),
     "typeset notation": ("π × d² ÷ 4", {"d": (2, "in")}, "in^2", math.pi),
-    "keyword as a symbol": ("lambda*in*1e-3", {"lambda": (2, ""), "in": (3, "m")}, "mm", 6),
+    "keyword as a symbol": ("lambda*in*1e-3", {"lambda": (2, ""), "in": (3, "m")}, "m", 0.006),
     "zero result": ("a-a", {"a": (3, "V")}, "V", 0),
 }  # fmt: skip
 
@@ -133,7 +133,6 @@ INVALID_FORMULAS = {
     "deep nesting": ("(" * 900 + "1" + ")" * 900, {}, ""),
     "rule of thumb for rpm": ("120*f/p", {"f": (60, "Hz"), "p": (6, "")}, "rpm"),
     "percent multiplied by 100": ("a/b*100", {"a": (1, "V"), "b": (4, "V")}, "%"),
-    "radians without pi": ("n", {"n": (60, "rpm")}, "rad/s"),
     "ambiguous temperature": ("a+b", {"a": (40, "°C"), "b": (80, "°C")}, "°F"),
     "attribute access": ("pi.magnitude", {}, ""),
     "builtin function": ("eval(1)", {}, ""),

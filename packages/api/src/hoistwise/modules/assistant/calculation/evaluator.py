@@ -3,94 +3,87 @@
 import ast
 import itertools
 import math
+import re
+from functools import partial
 
 import pint
 import structlog
 
-from hoistwise.modules.assistant.calculation.errors import FormulaError
+from hoistwise.modules.assistant.calculation.errors import DimensionError, FormulaError
 from hoistwise.modules.assistant.calculation.expression import (
     convert_to_number,
     evaluate_node,
     normalize_symbol,
     parse_expression,
 )
-from hoistwise.modules.assistant.calculation.temperature import (
-    align_readings,
-    convert_reading,
-    find_readings,
-    get_scale,
+from hoistwise.modules.assistant.calculation.literals import reject_conversion_factors
+from hoistwise.modules.assistant.calculation.rotation import (
+    mark_degree_literals,
+    needs_revolution_as_angle,
+    reject_unitless_angles,
+    reject_wrong_rotation,
 )
-from hoistwise.modules.assistant.calculation.units import parse_unit, split_unit
-from hoistwise.modules.assistant.schemas import Calculation, CalculationInput, Formula
+from hoistwise.modules.assistant.calculation.temperature import evaluate_with_temperatures
+from hoistwise.modules.assistant.calculation.units import normalize_unit, parse_unit
+from hoistwise.modules.assistant.schemas import Calculation, Formula
 
 SIGNIFICANT_DIGITS = 12
-SLOPE_TOLERANCE = 1e-6
 
-# Rules of thumb contain these factors. The units are converted anyway, so a formula with one
-# would be dimensionally consistent and wrong by that factor.
-CONVERSION_FACTORS_BY_UNIT: dict[str, set[float]] = {
-    "percent": {100},
-    "degree": {180, 360},
-    "1 / minute": {60, 120, 5250, 5252, 9549, 9550},
-    "foot / minute": {60},
-    "minute": {60},
-    "horsepower": {746, 1714, 33000},
-    "gallon": {231},
-    "gallon / minute": {231},
-    "inch": {25.4},
-}
+# F is Fahrenheit and g is standard gravity, unless only these meanings are consistent.
+SECONDARY_MEANINGS = {"F": "farad", "g": "gram"}
+AMBIGUOUS_SPELLING = re.compile(r"(?<![\w°])[Fg]\b")
 
 logger = structlog.get_logger()
 
 
-def reject_wrong_conversions(tree: ast.expr, formula: Formula) -> None:
-    unit_texts = [formula.result_unit, *(item.unit for item in formula.inputs)]
-    units = {definition for text in unit_texts for definition, _ in split_unit(text)}
-    literals = {node.value for node in ast.walk(tree) if isinstance(node, ast.Constant)}
-    if any(literals & CONVERSION_FACTORS_BY_UNIT.get(unit, set()) for unit in units):
-        raise FormulaError("expression contains a unit conversion factor")
-    has_pi = "pi" in formula.expression or "π" in formula.expression
-    if "radian" in units and units & {"1 / minute", "hertz"} and not has_pi:
-        raise FormulaError("expression converts between radians and revolutions without pi")
-
-
-def evaluate_in_unit(tree: ast.expr, inputs: list[CalculationInput], result_unit: str) -> float:
+def evaluate_with_units(tree: ast.expr, formula: Formula, *, is_revolution_an_angle: bool) -> float:
     """Evaluate with lb and kg as masses or, where the dimensions require it, as forces."""
+    parse = partial(parse_unit, is_revolution_an_angle=is_revolution_an_angle)
     for are_inputs_weights, is_result_a_weight in itertools.product([False, True], repeat=2):
         variables = {
             normalize_symbol(item.symbol): item.value
-            * parse_unit(item.unit, is_mass_a_weight=are_inputs_weights)
-            for item in inputs
+            * parse(item.unit, is_mass_a_weight=are_inputs_weights)
+            for item in formula.inputs
         }
-        if len(variables) < len(inputs):
+        if len(variables) < len(formula.inputs):
             raise FormulaError("inputs contain a duplicate symbol")
-        unit = parse_unit(result_unit, is_mass_a_weight=is_result_a_weight)
+        unit = parse(formula.result_unit, is_mass_a_weight=is_result_a_weight)
         try:
             return convert_to_number(evaluate_node(tree, variables) / unit)
         except pint.DimensionalityError:
             continue
-    raise FormulaError("expression is dimensionally inconsistent with resultUnit")
+    raise DimensionError("expression is dimensionally inconsistent with resultUnit")
+
+
+def apply_secondary_meanings(formula: Formula) -> Formula:
+    def respell_unit(unit: str) -> str:
+        return AMBIGUOUS_SPELLING.sub(
+            lambda match: SECONDARY_MEANINGS[match[0]], normalize_unit(unit)
+        )
+
+    inputs = [item.model_copy(update={"unit": respell_unit(item.unit)}) for item in formula.inputs]
+    result_unit = respell_unit(formula.result_unit)
+    return formula.model_copy(update={"inputs": inputs, "result_unit": result_unit})
+
+
+def evaluate_and_validate(formula: Formula) -> float:
+    source_tree = parse_expression(formula.expression)
+    tree = mark_degree_literals(source_tree, formula)
+    reject_unitless_angles(tree, formula)
+    evaluate = partial(
+        evaluate_with_units, tree, is_revolution_an_angle=needs_revolution_as_angle(tree, formula)
+    )
+    value = evaluate_with_temperatures(formula, evaluate)
+    reject_conversion_factors(source_tree, formula, value)
+    reject_wrong_rotation(tree, formula, evaluate)
+    return value
 
 
 def evaluate_formula(formula: Formula) -> float:
-    tree = parse_expression(formula.expression)
-    reject_wrong_conversions(tree, formula)
-    inputs = align_readings(formula.inputs)
-    readings = find_readings(inputs)
-    result_scale = get_scale(formula.result_unit)
-    if not readings or result_scale in (None, get_scale(readings[0].unit)):
-        return evaluate_in_unit(tree, inputs, formula.result_unit)
-
-    # The result is a temperature on another scale. If it follows the readings degree for degree,
-    # it is a reading and converts with the offset; if it ignores them, it is a difference.
-    input_unit = readings[0].unit
-    degrees = evaluate_in_unit(tree, inputs, input_unit)
-    slope = evaluate_in_unit(tree, align_readings(inputs, offset=1), input_unit) - degrees
-    if abs(slope - 1) < SLOPE_TOLERANCE:
-        return convert_reading(degrees, input_unit, formula.result_unit)
-    if abs(slope) < SLOPE_TOLERANCE or result_scale == "kelvin":
-        return evaluate_in_unit(tree, inputs, formula.result_unit)
-    raise FormulaError("result is neither a temperature reading nor a difference")
+    try:
+        return evaluate_and_validate(formula)
+    except DimensionError:
+        return evaluate_and_validate(apply_secondary_meanings(formula))
 
 
 def compute_calculation(formula: Formula) -> Calculation:

@@ -19,6 +19,7 @@ NOTATION = str.maketrans(
     {"^": "**", "²": "**2", "³": "**3", "×": "*", "·": "*", "÷": "/", "−": "-"}
 )
 ALLOWED_CHARACTERS = re.compile(r"[\w .,()+*/-]+")
+ASSIGNMENT_TARGET = re.compile(r"^\w+ ?= ?")
 IDENTIFIER_START = re.compile(r"(?<![\w.])(?=[^\W\d])")
 # Prepended to every identifier, so that a symbol such as `lambda` or `in` is not a keyword.
 IDENTIFIER_PREFIX = "_"
@@ -58,11 +59,14 @@ DIMENSIONLESS_FUNCTIONS: dict[str, Callable[[float], float]] = {
     "log10": math.log10,
     "ceil": lambda number: math.ceil(round(number, ROUNDING_DIGITS)),
     "floor": lambda number: math.floor(round(number, ROUNDING_DIGITS)),
+    "round": lambda number: math.floor(round(number, ROUNDING_DIGITS) + 0.5),
 }
 CONSTANTS = {
     "pi": REGISTRY.Quantity(math.pi),
     "π": REGISTRY.Quantity(math.pi),
     "e": REGISTRY.Quantity(math.e),
+    # Not among ALLOWED_CHARACTERS; only `mark_degree_literals` inserts it.
+    "°": REGISTRY.Quantity(math.radians(1)),
 }
 
 
@@ -72,13 +76,29 @@ def normalize_symbol(symbol: str) -> str:
 
 
 def parse_expression(text: str) -> ast.expr:
-    source = " ".join(text.translate(NOTATION).split())
+    source = ASSIGNMENT_TARGET.sub("", " ".join(text.translate(NOTATION).split()))
     if len(source) > MAX_EXPRESSION_LENGTH or not ALLOWED_CHARACTERS.fullmatch(source):
         raise FormulaError("expression is too long or contains an unsupported character")
     try:
         return ast.parse(IDENTIFIER_START.sub(IDENTIFIER_PREFIX, source), mode="eval").body
     except SyntaxError as error:
         raise FormulaError("expression has a syntax error") from error
+
+
+def find_names(tree: ast.AST) -> set[str]:
+    """Return the symbols, constants and function names in `tree`."""
+    nodes = (node for node in ast.walk(tree) if isinstance(node, ast.Name))
+    return {node.id.removeprefix(IDENTIFIER_PREFIX) for node in nodes}
+
+
+def find_literals(tree: ast.AST) -> set[float]:
+    """Return the numbers in `tree`, except those in exponents."""
+    match tree:
+        case ast.Constant(value=int() | float() as number):
+            return {float(number)}
+        case ast.BinOp(left=base, op=ast.Pow()):
+            return find_literals(base)
+    return {number for child in ast.iter_child_nodes(tree) for number in find_literals(child)}
 
 
 def call_function(name: str, arguments: list[Quantity]) -> Quantity:
