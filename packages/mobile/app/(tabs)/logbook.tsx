@@ -1,11 +1,13 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { LogbookList } from '@/components/logbook/LogbookList';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { Button } from '@/components/ui/Button';
+import { shadows, spacing } from '@/theme/tokens';
 
 export default function LogbookScreen(): ReactElement {
   const router = useRouter();
@@ -14,16 +16,25 @@ export default function LogbookScreen(): ReactElement {
       isTab
       isScrollable={false}
       header={<ScreenHeader variant="tab" title="Logbook" accessory={<SyncIndicator />} />}
-      footer={
-        <Button
-          label="Log a job"
-          icon="add"
-          size="md"
-          onPress={() => router.navigate('/log-job')}
-        />
-      }
     >
       <LogbookList />
+      <Button
+        label="Log a job"
+        icon="add"
+        onPress={() => router.navigate('/log-job')}
+        style={styles.floatingButton}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  floatingButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xl,
+    boxShadow: shadows.floating,
+  },
+});

@@ -12,7 +12,9 @@ export const sizes = {
   tabBar: 60,
   multilineField: 88,
   /** Below this window width, toolbars drop optional icons. */
-  narrowWindow: 380,
+  narrowWindow: 360,
+  /** Below this window height, screens drop their illustrations. */
+  shortWindow: 740,
 } as const;
 
 export const iconSizes = { xs: 14, sm: 18, md: 22, lg: 28, xl: 34 } as const;
@@ -21,7 +23,10 @@ export const borderWidths = { thin: 1, thick: 2 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
 
-export const shadows = { card: '0 2px 6px rgba(15, 23, 42, 0.12)' } as const;
+export const shadows = {
+  card: '0 2px 6px rgba(15, 23, 42, 0.12)',
+  floating: '0 4px 14px rgba(15, 23, 42, 0.35)',
+} as const;
 
 export const typography = {
   display: { fontSize: 44, lineHeight: 52, fontWeight: '800' },

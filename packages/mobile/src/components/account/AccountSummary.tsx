@@ -18,7 +18,9 @@ export function AccountSummary({ accessory }: { accessory?: ReactNode }): ReactE
     <Row gap="md">
       <IconTile icon={email ? 'person' : 'log-in-outline'} />
       <Column gap="xs" isFlexible>
-        <Text variant="bodyStrong">{email ?? 'Sign in'}</Text>
+        <Text variant="bodyStrong" numberOfLines={accessory ? 1 : undefined}>
+          {email ?? 'Sign in'}
+        </Text>
         {email ? (
           <Row gap="xs" isWrapping>
             {isPro ? <Badge label="Pro" tone="accent" icon="star" /> : <Badge label="Free plan" />}

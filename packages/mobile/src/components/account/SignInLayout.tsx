@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IndigoScreen } from '@/components/common/IndigoScreen';
 import { Notice } from '@/components/common/Notice';
@@ -11,10 +11,8 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { spacing } from '@/theme/tokens';
-
-/** On a shorter screen the icon would push the field under the keyboard. */
-const ICON_MIN_WINDOW_HEIGHT = 700;
 
 interface SignInLayoutProps {
   icon: IconName;
@@ -33,7 +31,8 @@ export function SignInLayout({
 }: SignInLayoutProps): ReactElement {
   const goBack = useGoBack();
   const isOnline = useAppStore('device', (state) => state.isOnline);
-  const hasIcon = useWindowDimensions().height >= ICON_MIN_WINDOW_HEIGHT;
+  // In a short window, the icon would push the field under the keyboard.
+  const hasIcon = !useWindowSize().isShort;
 
   return (
     <IndigoScreen footer={footer}>

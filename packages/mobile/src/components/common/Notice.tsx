@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TONE_COLORS, type Tone } from '@/components/ui/tones';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAlertMessage } from '@/hooks/useAlertMessage';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing } from '@/theme/tokens';
 
@@ -21,8 +21,9 @@ const TONE_ICONS: Record<Tone, IconName> = {
 interface NoticeProps {
   message: string;
   title?: string;
-  /** A `danger` notice is also announced by the screen reader. */
   tone?: Tone;
+  /** Announces the notice and scrolls it into view. The default is true for the `danger` tone. */
+  isAlert?: boolean;
   icon?: IconName;
   /** Actions under the message. */
   children?: ReactNode;
@@ -32,16 +33,17 @@ export function Notice({
   message,
   title,
   tone = 'neutral',
+  isAlert = tone === 'danger',
   icon = TONE_ICONS[tone],
   children,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = TONE_COLORS[tone];
-  const isAlert = tone === 'danger';
-  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : null);
+  const ref = useAlertMessage(isAlert ? [title, message].filter(Boolean).join('. ') : null);
 
   return (
     <Column
+      ref={ref}
       role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[fill] }]}
     >

@@ -53,6 +53,7 @@ export function Screen({
       {isScrollable ? (
         <FormScrollView
           scrollRef={scrollRef}
+          hasDivider={!!footer && !isFooterRaised}
           contentContainerStyle={[
             styles.content,
             !footer && { paddingBottom: spacing.lg + bottomInset },

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme/tokens';
 
 interface SectionProps {
   title: string;
@@ -19,7 +20,7 @@ export function Section({
   children,
 }: SectionProps): ReactElement {
   return (
-    <Column>
+    <Column style={{ marginTop: spacing.xs }}>
       <Row justify="space-between">
         <Text variant={variant} color={variant === 'section' ? 'text' : 'textMuted'} role="heading">
           {title}

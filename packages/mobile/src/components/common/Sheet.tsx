@@ -1,11 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useSheetMotion } from '@/hooks/useSheetMotion';
 import { useTheme } from '@/hooks/useTheme';
 import { BAR_MAX_FONT_SCALE, radius, spacing } from '@/theme/tokens';
 
@@ -26,6 +30,10 @@ export function Sheet({ title, banner, footer, children }: SheetProps): ReactEle
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  const { dragGesture, offsetStyle } = useSheetMotion(goBack);
+
+  // KeyboardAvoidingView ignores a keyboard that the screen beneath had already opened.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <KeyboardAvoidingView
@@ -33,13 +41,13 @@ export function Sheet({ title, banner, footer, children }: SheetProps): ReactEle
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.overlay, { backgroundColor: colors.scrim }]}
     >
-      <Pressable
+      <Touchable
         aria-hidden
         tabIndex={-1}
         onPress={goBack}
         style={[styles.backdrop, { minHeight: insets.top + spacing.lg }]}
       />
-      <View
+      <Animated.View
         role="dialog"
         aria-label={title}
         aria-modal
@@ -48,19 +56,27 @@ export function Sheet({ title, banner, footer, children }: SheetProps): ReactEle
           styles.sheet,
           { backgroundColor: colors.background, borderColor: colors.cardBorder },
           { paddingBottom: insets.bottom + spacing.md },
+          offsetStyle,
         ]}
       >
-        <Row justify="space-between" style={styles.header}>
-          <Text variant="headline" role="heading" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-            {title}
-          </Text>
-          <IconButton icon="close" label="Close" color="textSecondary" onPress={goBack} />
-        </Row>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View style={[styles.handle, { backgroundColor: colors.border }]} />
+            <Row justify="space-between" style={styles.header}>
+              <Text variant="headline" role="heading" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" color="textSecondary" onPress={goBack} />
+            </Row>
+          </View>
+        </GestureDetector>
         {banner}
         <StorageErrorBanner />
-        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+        <FormScrollView hasDivider={!!footer} contentContainerStyle={styles.content}>
+          {children}
+        </FormScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
+      </Animated.View>
     </KeyboardAvoidingView>
   );
 }
@@ -74,7 +90,14 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.md },
+  handle: {
+    alignSelf: 'center',
+    width: spacing.xxl,
+    height: spacing.xs,
+    marginTop: spacing.sm,
+    borderRadius: radius.pill,
+  },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

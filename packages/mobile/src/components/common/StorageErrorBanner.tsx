@@ -13,7 +13,7 @@ export function StorageErrorBanner(): ReactElement | null {
     <Banner
       icon="alert-circle"
       fill="danger"
-      message="Your latest changes aren’t saved on this phone yet. Keep the app open, free up some storage and save again."
+      message="Changes aren’t saved on this phone yet. Keep the app open and free up storage."
       action={
         <IconButton
           icon="refresh"

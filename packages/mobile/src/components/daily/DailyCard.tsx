@@ -10,21 +10,27 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { getDailyItem, getHeading, getHeadline } from '@/domain/daily/items';
 import { useToday } from '@/hooks/useToday';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { spacing } from '@/theme/tokens';
 
 export function DailyCard(): ReactElement {
   const router = useRouter();
   const item = getDailyItem(useToday());
+  // In a short window, the full card would push the question field off the screen.
+  const { isShort } = useWindowSize();
 
   return (
-    <Card onPress={() => router.navigate(`/daily/${item.date}`)} style={styles.card}>
+    <Card
+      onPress={() => router.navigate(`/daily/${item.date}`)}
+      style={[styles.card, isShort && styles.shortCard]}
+    >
       <Row gap="md">
-        <IconTile icon="sunny" tone="accent" />
+        {isShort ? <Icon name="sunny" color="accent" /> : <IconTile icon="sunny" tone="accent" />}
         <Column gap="xxs" isFlexible>
           <Text variant="overline" color="accent">
             {getHeading(item)}
           </Text>
-          <Text variant="label" numberOfLines={3}>
+          <Text variant="label" numberOfLines={isShort ? 1 : 3}>
             {getHeadline(item)}
           </Text>
         </Column>
@@ -36,4 +42,5 @@ export function DailyCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md, paddingVertical: spacing.md },
+  shortCard: { justifyContent: 'center', paddingVertical: spacing.xs },
 });

@@ -26,6 +26,7 @@ export function PermissionOffer({
       <Row isWrapping>
         <Button
           label="Allow notifications"
+          variant="outline"
           size="md"
           onPress={() => void requestPermission()}
           style={styles.button}

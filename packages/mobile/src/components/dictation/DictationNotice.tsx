@@ -72,8 +72,7 @@ export function DictationNotice({
 }: DictationNoticeProps): ReactElement | null {
   const { recorder, errorReporter } = useAppContext().services;
   const content = getNoticeContent(outcome);
-  // Notice announces only the danger tone.
-  useAnnouncement(content?.tone === 'danger' ? null : (content?.message ?? 'Dictation added'));
+  useAnnouncement(content ? null : 'Dictation added');
   if (!content) return null;
 
   function openSettings(): void {
@@ -82,7 +81,7 @@ export function DictationNotice({
   }
 
   return (
-    <Notice {...content}>
+    <Notice isAlert {...content}>
       {outcome.type === 'uploadFailed' && (
         <Row isWrapping>
           <Button

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { EQUIPMENT_LABELS } from '@/domain/labels';
 import type { EquipmentType } from '@/domain/session';
 import { useTheme } from '@/hooks/useTheme';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import {
   BAR_MAX_FONT_SCALE,
   borderWidths,
@@ -27,6 +28,7 @@ interface EquipmentPickerProps {
 
 export function EquipmentPicker({ value, onChange }: EquipmentPickerProps): ReactElement {
   const { colors } = useTheme();
+  const { isShort } = useWindowSize();
   // Enlarged labels fit two to a row, not three.
   const flexBasis = useWindowDimensions().fontScale >= BAR_MAX_FONT_SCALE ? '45%' : '30%';
 
@@ -45,14 +47,15 @@ export function EquipmentPicker({ value, onChange }: EquipmentPickerProps): Reac
             style={[
               styles.tile,
               { flexBasis },
+              isShort && styles.shortTile,
               isSelected
                 ? { backgroundColor: colors.primaryMuted, borderColor: colors.primary }
-                : { backgroundColor: colors.surface, borderColor: colors.surface },
+                : { backgroundColor: colors.surface, borderColor: colors.cardBorder },
             ]}
           >
             <EquipmentIcon
               equipmentType={equipmentType}
-              size={iconSizes.xl}
+              size={isShort ? iconSizes.md : iconSizes.xl}
               color={colors[contentColor]}
             />
             <Text variant="label" color={contentColor} isCentered>
@@ -76,4 +79,5 @@ const styles = StyleSheet.create({
     borderWidth: borderWidths.thick,
     boxShadow: shadows.card,
   },
+  shortTile: { gap: spacing.xxs, paddingVertical: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { COMMON_UNITS, MEASUREMENT_UNITS } from '@/domain/evidence';
 import type { EvidenceForm } from '@/hooks/useEvidenceForm';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { radius, spacing, typography } from '@/theme/tokens';
 
 export function MeasurementFields({ form }: { form: EvidenceForm }): ReactElement {
@@ -15,6 +16,9 @@ export function MeasurementFields({ form }: { form: EvidenceForm }): ReactElemen
   const [isExpanded, setIsExpanded] = useState(false);
   const hasUncommonUnit = draft.unit !== null && !COMMON_UNITS.some((unit) => unit === draft.unit);
   const units = isExpanded || hasUncommonUnit ? MEASUREMENT_UNITS : COMMON_UNITS;
+  const columnCount = useWindowSize().isNarrow ? 4 : 6;
+  const gridWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const minWidth = Math.floor((gridWidth - (columnCount - 1) * spacing.sm) / columnCount);
 
   return (
     <>
@@ -52,7 +56,7 @@ export function MeasurementFields({ form }: { form: EvidenceForm }): ReactElemen
             label={unit}
             isSelected={unit === draft.unit}
             onPress={() => updateDraft({ unit })}
-            style={styles.unit}
+            style={[styles.unit, { minWidth }]}
           />
         ))}
         {units === COMMON_UNITS && (
@@ -61,7 +65,7 @@ export function MeasurementFields({ form }: { form: EvidenceForm }): ReactElemen
             aria-label="More units"
             tone="primary"
             onPress={() => setIsExpanded(true)}
-            style={styles.unit}
+            style={[styles.unit, { minWidth }]}
           />
         )}
       </ChipGroup>
@@ -72,5 +76,5 @@ export function MeasurementFields({ form }: { form: EvidenceForm }): ReactElemen
 const styles = StyleSheet.create({
   value: { fontSize: typography.title.fontSize, fontWeight: typography.title.fontWeight },
   selectedUnit: { flexShrink: 0 },
-  unit: { minWidth: '14.5%', paddingHorizontal: spacing.xs, borderRadius: radius.field },
+  unit: { paddingHorizontal: spacing.xxs, borderRadius: radius.field },
 });

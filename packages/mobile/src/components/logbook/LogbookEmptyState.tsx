@@ -19,6 +19,10 @@ export function LogbookEmptyState({
 }: LogbookEmptyStateProps): ReactElement {
   const router = useRouter();
   const isLoading = useAppStore('logbook', (state) => state.loadState === 'loading');
+  const isFirstSync = useAppStore(
+    'sync',
+    (state) => state.isSyncing && !state.hasSynced && state.failureCount === 0,
+  );
   if (isLoading) return <LoadingState message="Opening your logbook…" />;
 
   if (isFiltered) {
@@ -32,6 +36,7 @@ export function LogbookEmptyState({
       </EmptyState>
     );
   }
+  if (isFirstSync) return <LoadingState message="Getting your logbook…" />;
   return (
     <EmptyState icon="book-outline" title="No sessions yet. Start from the Console.">
       <Button label="Go to the Console" variant="secondary" onPress={() => router.navigate('/')} />

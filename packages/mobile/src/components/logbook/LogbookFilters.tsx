@@ -31,7 +31,7 @@ export function LogbookFilters({
       <TextField
         label="Search the logbook"
         isLabelHidden
-        placeholder="Search symptoms, sites and fixes"
+        placeholder="Search symptom, site or fix"
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -55,6 +55,7 @@ export function LogbookFilters({
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.chipStrip}
+        contentContainerStyle={styles.chipStripContent}
       >
         <Row role="radiogroup" aria-label="Status" style={styles.chips}>
           {(Object.keys(FILTER_LABELS) as StatusFilter[]).map((option) => (
@@ -63,6 +64,7 @@ export function LogbookFilters({
               label={FILTER_LABELS[option]}
               isSelected={option === status}
               onPress={() => onChangeStatus(option)}
+              style={styles.chip}
             />
           ))}
         </Row>
@@ -74,5 +76,7 @@ export function LogbookFilters({
 const styles = StyleSheet.create({
   clear: { marginRight: -spacing.md },
   chipStrip: { marginHorizontal: -spacing.lg },
-  chips: { paddingHorizontal: spacing.lg },
+  chipStripContent: { flexGrow: 1 },
+  chips: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  chip: { flexGrow: 1, flexShrink: 0, paddingHorizontal: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
 
+import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
 import type { SessionGroup } from '@/domain/logbookGroups';
@@ -10,7 +11,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useLogbookGroups } from '@/hooks/useLogbookGroups';
 import { useLogbookRefresh } from '@/hooks/useLogbookRefresh';
 import { useTheme } from '@/hooks/useTheme';
-import { spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 import { LogbookEmptyState } from './LogbookEmptyState';
 import { LogbookFilters } from './LogbookFilters';
@@ -56,6 +57,7 @@ export function LogbookList(): ReactElement {
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
           <LogbookStorageNotice />
+          <SyncNotice />
           {sessionCount > 0 && (
             <LogbookFilters
               query={query}
@@ -76,6 +78,8 @@ export function LogbookList(): ReactElement {
           refreshing={isRefreshing}
           onRefresh={refreshLogbook}
           tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.surface}
         />
       }
       stickySectionHeadersEnabled={false}
@@ -91,7 +95,8 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
+    // The last row scrolls clear of the floating button.
+    paddingBottom: sizes.primaryButton + spacing.xxl,
   },
   header: { paddingTop: spacing.lg },
   groupTitle: { marginTop: spacing.lg, marginBottom: spacing.sm },

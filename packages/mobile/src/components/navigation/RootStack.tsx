@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useDailyNotifications } from '@/hooks/useDailyNotifications';
@@ -22,30 +22,35 @@ const SHEET_OPTIONS = {
 } as const;
 
 export function RootStack(): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const isReduceMotionEnabled = useReduceMotion();
   useDailyNotifications();
   useSignInRedirect();
 
+  // The native container shows this background behind screens in transition.
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+
   return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        animation: isReduceMotionEnabled ? 'fade' : 'default',
-        contentStyle: { backgroundColor: colors.background },
-      }}
-    >
-      <Stack.Screen name="(tabs)" />
-      <Stack.Screen
-        name="session/[id]/working"
-        options={{ animation: 'fade', gestureEnabled: false }}
-      />
-      {SHEET_ROUTES.map((name) => (
-        <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
-      ))}
-      {FULL_SCREEN_MODAL_ROUTES.map((name) => (
-        <Stack.Screen key={name} name={name} options={{ presentation: 'fullScreenModal' }} />
-      ))}
-    </Stack>
+    <ThemeProvider value={theme}>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isReduceMotionEnabled ? 'fade' : 'default',
+        }}
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen
+          name="session/[id]/working"
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
+        {SHEET_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+        ))}
+        {FULL_SCREEN_MODAL_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={{ presentation: 'fullScreenModal' }} />
+        ))}
+      </Stack>
+    </ThemeProvider>
   );
 }

@@ -45,10 +45,7 @@ export function CalculationResult({
         variant="section"
         isCentered
         selectable
-        style={[
-          styles.formula,
-          { backgroundColor: colors.background, borderColor: colors.divider },
-        ]}
+        style={[styles.formula, { backgroundColor: colors.surface, borderColor: colors.divider }]}
       >
         {formatExpression(expression)}
       </Text>

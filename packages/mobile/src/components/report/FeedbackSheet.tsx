@@ -21,7 +21,7 @@ const REASON_LABELS: Record<FeedbackReason, string> = {
   wrong: 'Wrong',
   unsafe: 'Unsafe',
   offensive: 'Offensive',
-  other: 'Something else',
+  other: 'Other',
 };
 
 export function FeedbackSheet({ turn }: { turn: Turn }): ReactElement {

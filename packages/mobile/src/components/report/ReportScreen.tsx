@@ -6,13 +6,14 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { EvidenceList } from '@/components/evidence/EvidenceList';
 import { StatusBadge } from '@/components/ui/StatusBadge';
-import { Text } from '@/components/ui/Text';
 import { PartialAnswer } from '@/components/working/PartialAnswer';
 import { TurnFailureNotice } from '@/components/working/TurnFailureNotice';
 import { getPendingEvidence, getTurnEvidence } from '@/domain/evidence';
 import { formatSessionSubtitle } from '@/domain/units';
+import { lightTheme, ThemeContext } from '@/theme/ThemeContext';
 
 import { AnswerSections } from './AnswerSections';
+import { QuestionQuote } from './QuestionQuote';
 import { RefusalCard } from './RefusalCard';
 import { ReportFooter } from './ReportFooter';
 import { ReportLinks } from './ReportLinks';
@@ -29,7 +30,12 @@ export function ReportScreen({ session, turn }: TurnProps): ReactElement {
           <ScreenHeader
             title="Report"
             subtitle={formatSessionSubtitle(session)}
-            accessory={<StatusBadge status={session.status} />}
+            accessory={
+              // The indigo palette has one color for Open and Diagnosed.
+              <ThemeContext value={lightTheme}>
+                <StatusBadge status={session.status} />
+              </ThemeContext>
+            }
           />
           <OfflineBanner />
         </>
@@ -37,9 +43,7 @@ export function ReportScreen({ session, turn }: TurnProps): ReactElement {
       footer={<ReportFooter session={session} turn={turn} />}
     >
       <TurnPager turnIndex={turn.index} turnCount={session.turns.length} />
-      <Text color="textSecondary" numberOfLines={turn.state === 'complete' ? 3 : undefined}>
-        “{turn.question}”
-      </Text>
+      <QuestionQuote question={turn.question} />
       {turn.state === 'complete' && <AnswerSections session={session} turn={turn} />}
       {turn.state === 'refused' && <RefusalCard session={session} turn={turn} />}
       {turn.state === 'failed' && (

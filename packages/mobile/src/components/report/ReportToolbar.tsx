@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
 import { Button } from '@/components/ui/Button';
@@ -10,7 +9,8 @@ import { useEvidenceSheet } from '@/hooks/useEvidenceSheet';
 import { useReadAloud } from '@/hooks/useReadAloud';
 import { useSessionEdit } from '@/hooks/useSessionEdit';
 import { useSessionExport } from '@/hooks/useSessionExport';
-import { sizes } from '@/theme/tokens';
+import { useWindowSize } from '@/hooks/useWindowSize';
+import { sizes, spacing } from '@/theme/tokens';
 
 import type { TurnProps } from './TurnProps';
 
@@ -19,8 +19,7 @@ export function ReportToolbar({ session, turn }: TurnProps): ReactElement {
   const { sharePdf, isSharing, error } = useSessionExport(session);
   const openEvidenceSheet = useEvidenceSheet(session.id);
   const editSession = useSessionEdit(session.id);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < sizes.narrowWindow;
+  const { isNarrow } = useWindowSize();
   const { isInLogbook } = session;
 
   return (
@@ -55,7 +54,7 @@ export function ReportToolbar({ session, turn }: TurnProps): ReactElement {
           label="Add evidence"
           icon={isNarrow ? undefined : 'add'}
           onPress={() => openEvidenceSheet()}
-          style={{ flex: 1 }}
+          style={{ flex: 1, paddingHorizontal: spacing.xs }}
         />
       </Row>
     </>

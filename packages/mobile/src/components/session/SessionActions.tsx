@@ -46,7 +46,7 @@ export function SessionActions({ session, onShareText }: SessionActionsProps): R
         <ListRow
           icon="chatbox-ellipses-outline"
           title="Share as text"
-          subtitle="A short callback record for your ticket system"
+          subtitle="A short record for your ticket system"
           onPress={onShareText}
         />
         {!session.isInLogbook && (

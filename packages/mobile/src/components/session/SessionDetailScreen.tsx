@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
@@ -16,6 +17,8 @@ import { getSessionHref } from '@/hooks/routes';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useSessionEdit } from '@/hooks/useSessionEdit';
 import { useSessionExport } from '@/hooks/useSessionExport';
+import { useWindowSize } from '@/hooks/useWindowSize';
+import { spacing } from '@/theme/tokens';
 
 import { SessionActions } from './SessionActions';
 import { SessionNotes } from './SessionNotes';
@@ -28,6 +31,8 @@ export function SessionDetailScreen({ session }: { session: Session }): ReactEle
   const editSession = useSessionEdit(session.id);
   const { sharePdf, shareText, isSharing, error } = useSessionExport(session);
   const hasTurns = session.turns.length > 0;
+  const { isNarrow } = useWindowSize();
+  const askIcon = hasTurns ? 'refresh' : 'pulse';
 
   function continueAsking(): void {
     editSession(reopenSession);
@@ -56,17 +61,17 @@ export function SessionDetailScreen({ session }: { session: Session }): ReactEle
           <Row align="stretch">
             <Button
               label={hasTurns || session.status === 'resolved' ? 'Reopen' : 'Get diagnosis'}
-              icon={hasTurns ? 'refresh' : 'pulse'}
+              icon={isNarrow ? undefined : askIcon}
               variant="secondary"
               onPress={continueAsking}
-              style={{ flex: 1 }}
+              style={styles.action}
             />
             <Button
               label="Export PDF"
-              icon="document-text-outline"
+              icon={isNarrow ? undefined : 'document-text-outline'}
               isLoading={isSharing}
               onPress={sharePdf}
-              style={{ flex: 1 }}
+              style={styles.action}
             />
           </Row>
         </>
@@ -86,3 +91,5 @@ export function SessionDetailScreen({ session }: { session: Session }): ReactEle
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flex: 1, paddingHorizontal: spacing.xs } });

@@ -57,8 +57,12 @@ function TurnSummary({
       style={styles.turn}
     >
       <Column gap="xxs" isFlexible>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text color="textSecondary">{summarizeTurn(turn)}</Text>
+        <Text variant="bodyStrong" numberOfLines={3}>
+          {title}
+        </Text>
+        <Text color="textSecondary" numberOfLines={4}>
+          {summarizeTurn(turn)}
+        </Text>
         {turn.checks.length > 0 && (
           <Text variant="caption" color="textMuted">
             {summarizeChecks(turn, kind)}

@@ -6,9 +6,8 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useDrawingHeight } from '@/hooks/useDrawingHeight';
-
-/** Below this, the drawing would push Subscribe off the screen. */
-const MIN_DRAWING_HEIGHT = 160;
+import { useWindowSize } from '@/hooks/useWindowSize';
+import { spacing } from '@/theme/tokens';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
   { icon: 'infinite', text: 'Unlimited diagnoses, how-tos and calculations' },
@@ -17,12 +16,11 @@ const BENEFITS: { icon: IconName; text: string }[] = [
 ];
 
 export function ProSummary(): ReactElement {
-  const drawingHeight = useDrawingHeight(0.22);
+  const drawingHeight = useDrawingHeight(0.2);
+  const { isShort } = useWindowSize();
   return (
-    <Column gap="md">
-      {drawingHeight >= MIN_DRAWING_HEIGHT && (
-        <EquipmentAnimation equipmentType="elevator" height={drawingHeight} />
-      )}
+    <Column gap="md" style={{ marginBottom: spacing.xs }}>
+      {!isShort && <EquipmentAnimation equipmentType="elevator" height={drawingHeight} />}
       <Text variant="title" role="heading" isCentered>
         Hoistwise{' '}
         <Text variant="title" color="accent">

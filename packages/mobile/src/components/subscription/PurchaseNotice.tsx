@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Subscription } from '@/hooks/useSubscription';
 import type { PurchaseOutcome } from '@/stores/subscription.store';
 
@@ -60,8 +59,5 @@ export function PurchaseNotice({
   subscription: Subscription;
 }): ReactElement | null {
   const outcome = selectOutcome(subscription);
-  const notice = outcome && NOTICES[outcome];
-  // Notice announces the danger tone itself.
-  useAnnouncement(notice && notice.tone !== 'danger' ? `${notice.title}. ${notice.message}` : null);
-  return notice && <Notice {...notice} />;
+  return outcome && <Notice isAlert {...NOTICES[outcome]} />;
 }

@@ -19,7 +19,7 @@ const VARIANT_COLORS = {
   primary: { content: 'onPrimary', fill: 'primary' },
   secondary: { content: 'onPrimaryMuted', fill: 'primaryMuted' },
   danger: { content: 'onDangerMuted', fill: 'dangerMuted' },
-  outline: { content: 'text', outline: 'border' },
+  outline: { content: 'text', fill: 'background', outline: 'border' },
   ghost: { content: 'primary' },
 } satisfies Record<string, ButtonColors>;
 
@@ -45,8 +45,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const enabledColors: ButtonColors = VARIANT_COLORS[variant];
+  const disabledFill = enabledColors.outline ? undefined : enabledColors.fill && 'surfaceMuted';
   const { content, fill, outline }: ButtonColors = disabled
-    ? { ...enabledColors, content: 'textMuted', fill: enabledColors.fill && 'surfaceMuted' }
+    ? { ...enabledColors, content: 'textMuted', fill: disabledFill }
     : enabledColors;
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
@@ -7,6 +7,7 @@ interface ColumnProps extends ViewProps {
   gap?: keyof typeof spacing;
   /** Takes the remaining width of an enclosing Row. */
   isFlexible?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Column({ gap = 'sm', isFlexible, style, ...props }: ColumnProps): ReactElement {

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAlertMessage } from '@/hooks/useAlertMessage';
 
 import { Text } from './Text';
 
 export function FieldError({ error }: { error?: string }): ReactElement | null {
-  useAnnouncement(error);
+  const ref = useAlertMessage(error);
   if (!error) return null;
   return (
-    <Text variant="label" color="danger" role="alert">
-      {error}
-    </Text>
+    <View ref={ref}>
+      <Text variant="label" color="danger" role="alert">
+        {error}
+      </Text>
+    </View>
   );
 }

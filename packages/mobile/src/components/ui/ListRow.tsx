@@ -29,9 +29,9 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const content = (
     <>
-      {icon && <Icon name={icon} color="primary" />}
+      {icon && <Icon name={icon} color={disabled ? 'textMuted' : 'primary'} />}
       <View style={styles.text}>
-        <Text>{title}</Text>
+        <Text color={disabled ? 'textMuted' : 'text'}>{title}</Text>
         {subtitle ? (
           <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
             {subtitle}

@@ -49,6 +49,8 @@ export function SegmentedControl<Value extends string>({
             variant="label"
             color={option === value ? selectedColor : 'textSecondary'}
             isCentered
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           >
             {options[option]}

@@ -23,7 +23,7 @@ export function Text({
     <NativeText
       style={[
         typography[variant],
-        { color: colors[color], flexShrink: 1 },
+        { color: colors[color], flexShrink: 1, minWidth: 0 },
         isCentered && { textAlign: 'center' },
         style,
       ]}

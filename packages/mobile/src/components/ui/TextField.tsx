@@ -47,7 +47,13 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View style={[styles.frame, { backgroundColor: colors.surface, borderColor }]}>
+      <View
+        style={[
+          styles.frame,
+          { backgroundColor: colors.surface, borderColor },
+          (isFocused || !!error) && { boxShadow: `0 0 0 ${borderWidths.thin}px ${borderColor}` },
+        ]}
+      >
         <Row>
           {leading}
           <TextInput
@@ -67,6 +73,7 @@ export function TextField({
             style={[
               styles.input,
               props.multiline && styles.multiline,
+              !!footer && styles.aboveFooter,
               { color: colors.text },
               style,
             ]}
@@ -102,5 +109,6 @@ const styles = StyleSheet.create({
     maxHeight: sizes.multilineField * 2.5,
     textAlignVertical: 'top',
   },
-  footer: { paddingBottom: spacing.md },
+  aboveFooter: { minHeight: sizes.multilineField - spacing.xl, paddingBottom: 0 },
+  footer: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

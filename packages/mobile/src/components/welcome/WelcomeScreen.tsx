@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDrawingHeight } from '@/hooks/useDrawingHeight';
-import { spacing } from '@/theme/tokens';
+import { useWindowSize } from '@/hooks/useWindowSize';
 
 const STATEMENTS: { icon: IconName; title: string; detail: string }[] = [
   {
@@ -34,7 +34,8 @@ const STATEMENTS: { icon: IconName; title: string; detail: string }[] = [
 /** States the terms of the assistant and records the user's consent or refusal. */
 export function WelcomeScreen({ onAnswer }: { onAnswer?: () => void }): ReactElement {
   const updateSettings = useAppStore('settings', (state) => state.updateSettings);
-  const drawingHeight = useDrawingHeight(0.28);
+  const drawingHeight = useDrawingHeight(0.26);
+  const { isShort } = useWindowSize();
 
   function saveConsent(aiConsent: 'granted' | 'declined'): void {
     updateSettings({ aiConsent });
@@ -42,25 +43,13 @@ export function WelcomeScreen({ onAnswer }: { onAnswer?: () => void }): ReactEle
   }
 
   return (
-    <IndigoScreen
-      footer={
-        <>
-          <Button label="Agree and continue" onPress={() => saveConsent('granted')} />
-          <Button
-            label="Not now, just the Logbook and Daily"
-            variant="ghost"
-            size="md"
-            onPress={() => saveConsent('declined')}
-          />
-        </>
-      }
-    >
-      <EquipmentAnimation equipmentType="elevator" height={drawingHeight} />
+    <IndigoScreen>
+      {!isShort && <EquipmentAnimation equipmentType="elevator" height={drawingHeight} />}
       <Text variant="title" role="heading" isCentered>
         Welcome to Hoistwise
       </Text>
       {STATEMENTS.map(({ icon, title, detail }) => (
-        <Row key={title} gap="md" align="flex-start" style={{ marginTop: spacing.xs }}>
+        <Row key={title} gap="md" align="flex-start">
           <Icon name={icon} color="accent" />
           <Column gap="xxs" isFlexible>
             <Text variant="bodyStrong">{title}</Text>
@@ -68,6 +57,16 @@ export function WelcomeScreen({ onAnswer }: { onAnswer?: () => void }): ReactEle
           </Column>
         </Row>
       ))}
+      {/* In the content, not a footer, so that nobody agrees to a statement that is out of sight. */}
+      <Column gap="xs" style={{ marginTop: 'auto' }}>
+        <Button label="Agree and continue" onPress={() => saveConsent('granted')} />
+        <Button
+          label="Not now, just the Logbook and Daily"
+          variant="ghost"
+          size="md"
+          onPress={() => saveConsent('declined')}
+        />
+      </Column>
     </IndigoScreen>
   );
 }

@@ -30,7 +30,12 @@ export function StreamedLines({ kind, lines }: StreamedLinesProps): ReactElement
         return (
           <Animated.View key={index} entering={entering} style={{ gap: spacing.xs }}>
             {index === sectionStartIndex && (
-              <Text variant="overline" color={isLead ? 'accent' : 'textMuted'} role="heading">
+              <Text
+                variant="overline"
+                color={isLead || section === 'safetyNote' ? 'accent' : 'textMuted'}
+                role="heading"
+                style={index > 0 && { marginTop: spacing.xs }}
+              >
                 {getSectionHeading(section, kind)}
               </Text>
             )}

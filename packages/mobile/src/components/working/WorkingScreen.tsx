@@ -15,11 +15,12 @@ import { joinLabels } from '@/domain/text';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDrawingHeight } from '@/hooks/useDrawingHeight';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useReduceMotion } from '@/hooks/useReduceMotion';
+import { ReduceMotionContext, useReduceMotion } from '@/hooks/useReduceMotion';
 import { useTurnRetry } from '@/hooks/useTurnRetry';
 import { useWorkingNavigation } from '@/hooks/useWorkingNavigation';
 import { BAR_MAX_FONT_SCALE, spacing } from '@/theme/tokens';
 
+import { AnswerSkeleton } from './AnswerSkeleton';
 import { CancelButton } from './CancelButton';
 import { PartialAnswer } from './PartialAnswer';
 import { RetryButton } from './RetryButton';
@@ -35,7 +36,7 @@ export function WorkingScreen({ session }: { session: Session }): ReactElement {
   const retry = useTurnRetry(session.id);
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-  const drawingHeight = useDrawingHeight(0.38);
+  const drawingHeight = useDrawingHeight(0.35);
   const isReduceMotionEnabled = useReduceMotion();
   const scrollRef = useRef<ScrollView>(null);
   useWorkingNavigation(session, retry.run);
@@ -75,27 +76,31 @@ export function WorkingScreen({ session }: { session: Session }): ReactElement {
             <RetryButton retry={retry} />
           </Row>
         ) : (
-          <CancelButton onPress={goBack} />
+          <>
+            <StreamingStatus hasLines={lines.length > 0} />
+            <CancelButton onPress={goBack} />
+          </>
         )
       }
     >
-      {hasFailed ? (
-        <TurnFailureNotice turn={turn} />
-      ) : (
-        <EquipmentAnimation
-          equipmentType={equipmentType}
-          driveType={driveType}
-          height={drawingHeight}
-        />
+      {!(hasFailed && turn.rawText) && (
+        <ReduceMotionContext value={isReduceMotionEnabled || hasFailed}>
+          <EquipmentAnimation
+            equipmentType={equipmentType}
+            driveType={driveType}
+            height={drawingHeight}
+          />
+        </ReduceMotionContext>
       )}
+      {hasFailed && <TurnFailureNotice turn={turn} />}
       {lines.length > 0 && <StreamedLines kind={kind} lines={lines} />}
+      {!hasFailed && lines.length === 0 && <AnswerSkeleton kind={kind} />}
       {hasFailed && lines.length === 0 && <PartialAnswer text={turn.rawText} />}
-      {!hasFailed && <StreamingStatus hasLines={lines.length > 0} />}
     </IndigoScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { padding: spacing.lg, paddingBottom: spacing.sm },
+  header: { padding: spacing.lg, paddingBottom: spacing.xs },
   close: { paddingHorizontal: spacing.xxl },
 });
