@@ -27,7 +27,7 @@ def create_session_child_items() -> list[sa.schema.SchemaItem]:
         sa.Column("user_id", sa.Uuid(), primary_key=True),
         sa.Column("session_id", sa.Uuid(), primary_key=True),
         sa.Column("id", sa.Uuid(), primary_key=True),
-        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("list_index", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id", "session_id"], ["sessions.user_id", "sessions.id"], ondelete="CASCADE"
         ),

@@ -37,6 +37,17 @@ def test_concurrent_put_keeps_the_loser_as_a_copy(
     assert (copy["findings"], copy["conflictOfId"]) == (expected_loser, session["id"])
 
 
+@pytest.mark.parametrize("second_minute", [4, 5, 6])
+def test_concurrent_put_of_the_stored_content_makes_no_copy(
+    device, second_device, session, second_minute
+):
+    device.edit_session(session, 5, status="resolved")
+
+    stored = second_device.edit_session(session, second_minute, status="resolved")
+
+    assert device.list_sessions() == [stored]
+
+
 def test_copy_has_its_own_turns_and_evidence(device, second_device, session):
     device.edit_session(session, 1)
     second_device.edit_session(session, 2, turns=[], evidence=[])
@@ -47,7 +58,7 @@ def test_copy_has_its_own_turns_and_evidence(device, second_device, session):
 
 
 def test_retry_of_a_losing_put_adds_no_second_copy(device, second_device, session):
-    device.edit_session(session, 5)
+    device.edit_session(session, 5, findings="first")
 
     for _ in range(2):
         second_device.edit_session(session, 4)
@@ -65,7 +76,7 @@ def test_retry_of_an_overwritten_put_adds_no_second_copy(device, second_device, 
 
 
 def test_retry_does_not_restore_a_deleted_copy(device, second_device, session):
-    device.edit_session(session, 5)
+    device.edit_session(session, 5, findings="first")
     second_device.edit_session(session, 4)
     device.delete_session(device.list_copies()[0], 6)
 
@@ -75,7 +86,7 @@ def test_retry_does_not_restore_a_deleted_copy(device, second_device, session):
 
 
 def test_different_edits_with_one_timestamp_each_get_a_copy(device, second_device, session):
-    device.edit_session(session, 5)
+    device.edit_session(session, 5, findings="first")
 
     for findings in ("one", "two"):
         second_device.edit_session(session, 4, findings=findings)

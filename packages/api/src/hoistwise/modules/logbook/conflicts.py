@@ -53,6 +53,11 @@ def should_delete(stored: StoredVersion, request: WriteRequest) -> bool:
     return request.updated_at > stored.updated_at
 
 
+def has_same_content(first: Session, second: Session) -> bool:
+    version_fields = {"revision", "updated_at"}
+    return first.model_dump(exclude=version_fields) == second.model_dump(exclude=version_fields)
+
+
 def create_conflict_copy(loser: Session, installation_id: UUID) -> Session:
     """Return `loser` under an ID that a retry of the same write derives again."""
     # The content is included because updatedAt can repeat after a restore over a tombstone.

@@ -28,7 +28,7 @@ class SessionChildColumns:
     session_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-2)
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
     # The index in the list that the device sent, which a read reproduces.
-    position: Mapped[int]
+    list_index: Mapped[int]
 
 
 def create_session_foreign_key() -> ForeignKeyConstraint:

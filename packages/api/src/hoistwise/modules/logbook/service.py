@@ -12,6 +12,7 @@ from hoistwise.modules.logbook.conflicts import (
     StoredVersion,
     WriteRequest,
     create_conflict_copy,
+    has_same_content,
     resolve_put,
     should_delete,
 )
@@ -27,13 +28,15 @@ async def save_session(
     if stored is not None:
         request = WriteRequest(session.revision, session.updated_at, installation_id)
         outcome = resolve_put(stored, request)
-        if outcome is PutOutcome.COPY_REQUEST:
-            await save_conflict_copy(database, user, installation_id, session)
-        if outcome in (PutOutcome.COPY_REQUEST, PutOutcome.IGNORE):
+        if outcome is PutOutcome.IGNORE:
             return await read_stored_state(database, user_id, session.id, stored)
+        if outcome is PutOutcome.COPY_REQUEST:
+            winner = await storage.read_session(database, user_id, session.id)
+            await save_conflict_copy(database, user, installation_id, loser=session, winner=winner)
+            return winner
         if outcome is PutOutcome.APPLY_AND_COPY_STORED:
             loser = await storage.read_session(database, user_id, session.id)
-            await save_conflict_copy(database, user, stored.installation_id, loser)
+            await save_conflict_copy(database, user, stored.installation_id, loser, winner=session)
         await storage.erase_version(database, user_id, session.id, stored)
     await publish_event(database, user_id, "logbook", installation_id)
     return await storage.write_session(database, user, installation_id, session)
@@ -60,8 +63,14 @@ async def remove_session(
 
 
 async def save_conflict_copy(
-    database: AsyncSession, user: User, author_installation_id: UUID, loser: Session
+    database: AsyncSession,
+    user: User,
+    author_installation_id: UUID,
+    loser: Session,
+    winner: Session,
 ) -> None:
+    if has_same_content(loser, winner):
+        return
     copy = create_conflict_copy(loser, author_installation_id)
     if await storage.find_version(database, user.id, copy.id) is None:
         await storage.write_session(database, user, author_installation_id, copy)

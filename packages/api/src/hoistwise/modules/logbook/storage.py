@@ -59,7 +59,7 @@ async def read_sessions(
         result = await database.execute(
             select(table.__table__)
             .where(table.user_id == user_id, table.session_id == any_(id_array))
-            .order_by(table.position)
+            .order_by(table.list_index)
         )
         for row in result:
             values_by_id[row.session_id][field_name].append(row._asdict())
@@ -84,8 +84,8 @@ async def write_session(
     )
     for table, children in children_by_table.items():
         rows = [
-            {**child, "user_id": user.id, "session_id": session.id, "position": position}
-            for position, child in enumerate(children)
+            {**child, "user_id": user.id, "session_id": session.id, "list_index": index}
+            for index, child in enumerate(children)
         ]
         if rows:
             # Without render_nulls, rows with different null columns need separate statements.
