@@ -116,7 +116,7 @@ async def stream_completion(
         await asyncio.Event().wait()
     if behavior.mode == "cut_off" and request.transport:
         # Lets the client read the last tokens; it discards buffered data on a broken connection.
-        await asyncio.sleep(0.1)
+        await asyncio.sleep(0.5)
         request.transport.close()
         return response
     await response.write_eof(build_ending(behavior))

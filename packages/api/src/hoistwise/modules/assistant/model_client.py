@@ -77,7 +77,7 @@ class ModelClient:
             chunks = await stack.enter_async_context(aclosing(response.http_response.aiter_bytes()))
             try:
                 async for chunk in chunks:
-                    for content in decoder.decode_chunk(chunk):
+                    if content := "".join(decoder.decode_chunk(chunk)):
                         yield content
                     if decoder.is_done:
                         break

@@ -51,9 +51,10 @@ async def authorize_model_request(
 
 async def count_request(database: AsyncSession, key: str, limit: int, window: timedelta) -> None:
     """Enforce a rate limit inside the transaction of `database`, without committing it."""
-    connection = await database.connection()
-    async with AsyncSession(connection, join_transaction_mode="rollback_only") as joined_session:
-        await enforce_rate_limit(joined_session, key, limit, window)
+    # The joined session owns no connection. Closing it would yield to the event loop while the
+    # counter's row is locked, which multiplies the lock time on a busy worker.
+    session = AsyncSession(await database.connection(), join_transaction_mode="rollback_only")
+    await enforce_rate_limit(session, key, limit, window)
 
 
 async def has_free_turn(database: AsyncSession, caller: Caller) -> bool:

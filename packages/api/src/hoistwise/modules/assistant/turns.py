@@ -1,5 +1,6 @@
 """Runs one turn against the model and produces its events."""
 
+import asyncio
 from collections.abc import AsyncGenerator, Iterator
 from contextlib import aclosing
 
@@ -20,6 +21,11 @@ from hoistwise.modules.assistant.schemas import (
 from hoistwise.modules.assistant.screening import AnswerScreen
 
 TurnEvent = LineEvent | ResultEvent | ErrorEvent
+
+# Waking this task for every token costs more CPU than parsing it. After the first line, tokens
+# are read in batches, unless a long batch shows that the reader is behind the model.
+BATCH_INTERVAL_SECONDS = 0.2
+LONG_BATCH_LENGTH = 250
 
 REFUSED_EVENT = ResultEvent(
     type="result", answer=Answer(refused=True, likely_cause="", checks=[], follow_ups=[])
@@ -59,6 +65,8 @@ async def stream_turn_events(client: ModelClient, turn: TurnRequest) -> AsyncGen
                 if draft := parser.parse_content(content):
                     for line in take_unsent_lines(screen.screen_draft(draft), sent_counts):
                         yield line
+                if any(sent_counts.values()) and len(content) < LONG_BATCH_LENGTH:
+                    await asyncio.sleep(BATCH_INTERVAL_SECONDS)
         answer = screen.finalize_answer(parser.parse_complete_output())
     except RefusalError:
         yield REFUSED_EVENT
