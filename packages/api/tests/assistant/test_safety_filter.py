@@ -32,7 +32,8 @@ def list_patterns():
     rules = [*RULES["vocabularies"].values(), *RULES["tags"]]
     for section in (RULES["request"], RULES["instruction"]):
         rules += section["exemptions"] + section["rules"]
-    return [pattern for rule in rules for pattern in rule["patterns"]]
+    rule_patterns = [pattern for rule in rules for pattern in rule["patterns"]]
+    return [*RULES["homophones"].values(), *rule_patterns]
 
 
 REQUEST_CASES = load_cases("safety_filter.jsonl") + load_cases("safety_requests.jsonl")

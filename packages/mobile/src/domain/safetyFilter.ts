@@ -43,6 +43,10 @@ function compileFilter(): { rewrites: Rewrite[]; patterns: RegExp[] } {
         new RegExp(rule.pattern, 'g'),
         rule.replacement,
       ]),
+      ...Object.entries(rules.homophones).map(([word, pattern]): Rewrite => [
+        compilePattern([pattern]),
+        ` ${word}`,
+      ]),
       ...rules.spellingKeywords.map(compileSpellingRule),
       ...tagRules.map((rule): Rewrite => [compilePattern(rule.patterns), ` ${rule.tag}`]),
     ],

@@ -51,6 +51,7 @@ def compile_spelling_rule(word: str) -> Rewrite:
 
 SHARED_REWRITES = [
     *((re.compile(rule["pattern"]), rule["replacement"]) for rule in RULES["normalization"]),
+    *((compile_pattern([pattern]), f" {word}") for word, pattern in RULES["homophones"].items()),
     *(compile_spelling_rule(word) for word in RULES["spellingKeywords"]),
     *compile_tag_rules(RULES["tags"]),
 ]
