@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { LogbookList } from '@/components/logbook/LogbookList';
+import { Logbook } from '@/components/logbook/Logbook';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { Button } from '@/components/ui/Button';
 import { shadows, spacing } from '@/theme/tokens';
@@ -17,7 +17,7 @@ export default function LogbookScreen(): ReactElement {
       isScrollable={false}
       header={<ScreenHeader variant="tab" title="Logbook" accessory={<SyncIndicator />} />}
     >
-      <LogbookList />
+      <Logbook />
       <Button
         label="Log a job"
         icon="add"

@@ -1,76 +1,75 @@
-import { useState, type ReactElement } from 'react';
-import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
+import { parseISO } from 'date-fns/parseISO';
+import { memo, type ReactElement } from 'react';
+import { FlatList, Keyboard, RefreshControl, StyleSheet } from 'react-native';
 
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
-import type { SessionGroup } from '@/domain/logbookGroups';
-import type { StatusFilter } from '@/domain/search';
+import { createLogbookRows, type LogbookRow } from '@/domain/logbookRows';
+import { filterSessions, type StatusFilter } from '@/domain/search';
 import type { Session } from '@/domain/session';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useLogbookGroups } from '@/hooks/useLogbookGroups';
 import { useLogbookRefresh } from '@/hooks/useLogbookRefresh';
 import { useTheme } from '@/hooks/useTheme';
+import { useToday } from '@/hooks/useToday';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { LogbookEmptyState } from './LogbookEmptyState';
-import { LogbookFilters } from './LogbookFilters';
 import { LogbookStorageNotice } from './LogbookStorageNotice';
 import { SessionRow } from './SessionRow';
 
-function renderSession({ item }: { item: Session }): ReactElement {
-  return <SessionRow session={item} />;
-}
+const NOTICES = (
+  <Column>
+    <LogbookStorageNotice />
+    <SyncNotice />
+  </Column>
+);
 
-function renderGroupTitle({ section }: { section: SessionGroup }): ReactElement {
+function renderRow({ item }: { item: LogbookRow }): ReactElement {
   return (
-    <Text variant="overline" color="textMuted" role="heading" style={styles.groupTitle}>
-      {section.title}
-    </Text>
+    <Column style={styles.row}>
+      {item.groupTitle && (
+        <Text variant="overline" color="textMuted" role="heading" style={styles.groupTitle}>
+          {item.groupTitle}
+        </Text>
+      )}
+      <SessionRow session={item.session} />
+    </Column>
   );
 }
 
-function RowSeparator(): ReactElement {
-  return <View style={styles.separator} />;
+/** Keyed by index, so that a search updates the mounted rows. Mounting a swipeable row is slow. */
+function getRowKey(_row: LogbookRow, index: number): string {
+  return String(index);
 }
 
-export function LogbookList(): ReactElement {
+interface LogbookListProps {
+  sessions: Session[];
+  query: string;
+  status: StatusFilter;
+  onClearFilters: () => void;
+}
+
+export const LogbookList = memo(function LogbookList({
+  sessions,
+  query,
+  status,
+  onClearFilters,
+}: LogbookListProps): ReactElement {
   const { colors } = useTheme();
-  const [query, setQuery] = useState('');
-  const [status, setStatus] = useState<StatusFilter>('all');
-  const { groups, sessionCount } = useLogbookGroups(query, status);
+  const rows = createLogbookRows(filterSessions(sessions, query, status), parseISO(useToday()));
   const { isRefreshing, refreshLogbook } = useLogbookRefresh();
   const hasFailed = useAppStore('logbook', (state) => state.loadState === 'failed');
 
-  function clearFilters(): void {
-    setQuery('');
-    setStatus('all');
-  }
-
   return (
-    <SectionList
-      sections={groups}
-      keyExtractor={(session) => session.id}
-      renderItem={renderSession}
-      renderSectionHeader={renderGroupTitle}
-      ItemSeparatorComponent={RowSeparator}
-      ListHeaderComponent={
-        <Column gap="md" style={styles.header}>
-          <LogbookStorageNotice />
-          <SyncNotice />
-          {sessionCount > 0 && (
-            <LogbookFilters
-              query={query}
-              status={status}
-              onChangeQuery={setQuery}
-              onChangeStatus={setStatus}
-            />
-          )}
-        </Column>
-      }
+    <FlatList
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      ListHeaderComponent={NOTICES}
       ListEmptyComponent={
         hasFailed ? null : (
-          <LogbookEmptyState isFiltered={sessionCount > 0} onClearFilters={clearFilters} />
+          <LogbookEmptyState isFiltered={sessions.length > 0} onClearFilters={onClearFilters} />
         )
       }
       refreshControl={
@@ -82,14 +81,14 @@ export function LogbookList(): ReactElement {
           progressBackgroundColor={colors.surface}
         />
       }
-      stickySectionHeadersEnabled={false}
-      windowSize={5}
+      initialNumToRender={7}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {
@@ -98,7 +97,6 @@ const styles = StyleSheet.create({
     // The last row scrolls clear of the floating button.
     paddingBottom: sizes.primaryButton + spacing.xxl,
   },
-  header: { paddingTop: spacing.lg },
-  groupTitle: { marginTop: spacing.lg, marginBottom: spacing.sm },
-  separator: { height: spacing.md },
+  row: { marginBottom: spacing.md },
+  groupTitle: { marginTop: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -25,7 +25,13 @@ export const SessionRow = memo(function SessionRow({
   const { colors } = useTheme();
   const deleteSession = useSessionDeletion();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [swipedSessionId, setSwipedSessionId] = useState<string | null>(null);
+  const isSwiped = swipedSessionId === session.id;
+
+  // The list reuses this row for another session, which must not inherit an open Delete.
+  useEffect(() => {
+    if (swipedSessionId !== null && !isSwiped) swipeable.current?.close();
+  }, [swipedSessionId, isSwiped]);
 
   async function confirmDeletion(): Promise<void> {
     if (!(await deleteSession(session))) swipeable.current?.close();
@@ -35,8 +41,8 @@ export const SessionRow = memo(function SessionRow({
     <Swipeable
       ref={swipeable}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => setSwipedSessionId(session.id)}
+      onSwipeableClose={() => setSwipedSessionId(null)}
       containerStyle={styles.container}
       renderRightActions={() => (
         <Touchable

@@ -6,9 +6,10 @@ import { subDays } from 'date-fns/subDays';
 
 import { compareByNewest, type Session } from './session';
 
-export interface SessionGroup {
-  title: string;
-  data: Session[];
+export interface LogbookRow {
+  session: Session;
+  /** Set on the first row of each date group. */
+  groupTitle?: string;
 }
 
 interface Period {
@@ -39,12 +40,11 @@ function getPeriod(timestamp: string, now: Date): Period {
 }
 
 /** Groups `sessions`, which are newest first. Dates are computed once a group, not once a session. */
-export function groupSessionsByDate(sessions: Session[], now: Date): SessionGroup[] {
-  const groups: (SessionGroup & Period)[] = [];
-  for (const session of sessions) {
-    const group = groups.at(-1);
-    if (group && session.createdAt >= group.start) group.data.push(session);
-    else groups.push({ ...getPeriod(session.createdAt, now), data: [session] });
-  }
-  return groups;
+export function createLogbookRows(sessions: Session[], now: Date): LogbookRow[] {
+  let period: Period | undefined;
+  return sessions.map((session) => {
+    if (period && session.createdAt >= period.start) return { session };
+    period = getPeriod(session.createdAt, now);
+    return { session, groupTitle: period.title };
+  });
 }
