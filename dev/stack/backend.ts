@@ -18,6 +18,7 @@ const RAISED_RATE_LIMITS = Object.fromEntries(
     'FREE_REQUESTS_PER_IP_PER_HOUR',
     'FREE_REQUESTS_PER_DAY',
     'PRO_REQUESTS_PER_MINUTE',
+    'TURNS_PER_IP_PER_MINUTE',
     'FEEDBACK_PER_IP_PER_HOUR',
   ].map((name) => [name, '1000000']),
 );

@@ -6,7 +6,7 @@ import pytest
 import time_machine
 
 from hoistwise.errors import RateLimitedError
-from hoistwise.rate_limit import HOUR, enforce_rate_limit
+from hoistwise.rate_limit import HOUR, WorkerRateLimiter, enforce_rate_limit
 
 VERIFICATION = {"email": "mechanic@example.com", "code": "000000"}
 START_TIME = datetime(2027, 1, 10, 7, tzinfo=UTC)
@@ -80,3 +80,22 @@ def test_limit_uses_the_address_that_the_trusted_proxy_appended(
     base_url = start_server(app, forwarded_allow_ips="127.0.0.1")
 
     assert get_limited_flags(base_url, forwarded_for_values) == [False, is_same_client]
+
+
+def test_worker_limit_is_per_key():
+    limiter = WorkerRateLimiter(HOUR)
+    limiter.count_request("first", limit=1, weight=1)
+    limiter.count_request("second", limit=1, weight=1)
+
+    with pytest.raises(RateLimitedError):
+        limiter.count_request("first", limit=1, weight=1)
+
+
+def test_worker_limit_resets_after_its_window(monkeypatch):
+    limiter = WorkerRateLimiter(HOUR)
+    for seconds in (0, HOUR.total_seconds()):
+        monkeypatch.setattr("time.monotonic", lambda seconds=seconds: seconds)
+        limiter.count_request("key", limit=1, weight=1)
+
+    with pytest.raises(RateLimitedError, match="3600 seconds"):
+        limiter.count_request("key", limit=1, weight=1)

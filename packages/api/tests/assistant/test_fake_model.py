@@ -2,8 +2,8 @@
 
 import pytest
 
+from hoistwise.modules.assistant.answer_screening import AnswerScreen
 from hoistwise.modules.assistant.model_answer import ModelAnswer
-from hoistwise.modules.assistant.screening import AnswerScreen
 from hoistwise_dev.fake_model.answers import SCENARIOS
 from tests.assistant.support import build_turn_request, request_answer
 

@@ -4,9 +4,14 @@ from uuid import uuid4
 
 import pytest
 
-from hoistwise.modules.assistant.dependencies import LARGE_TURNS_PER_IP_PER_MINUTE
 from hoistwise.modules.assistant.quota import FREE_TURN_COUNT
-from tests.assistant.support import build_observation, post_turn, request_answer, request_events
+from tests.assistant.support import (
+    build_observation,
+    build_prior_turn,
+    post_turn,
+    request_answer,
+    request_events,
+)
 
 
 def switch_installation(headers=None):
@@ -58,7 +63,9 @@ def test_pro_turn_is_neither_limited_by_the_quota_nor_counted(
 
 
 @pytest.mark.parametrize("mode", ["cut_off", "refuse"])
-def test_unfinished_turn_is_refunded_to_the_account(client, fake_model, account, database, mode):
+def test_unfinished_turn_is_subtracted_from_the_account(
+    client, fake_model, account, database, mode
+):
     fake_model.set_behavior(mode=mode)
 
     request_events(client, account.headers)
@@ -118,15 +125,41 @@ def test_invalid_token_is_not_treated_as_a_guest(client):
     assert post_turn(client, {"Authorization": "Bearer expired"}).status_code == 401
 
 
-def test_large_refused_requests_are_rate_limited(client):
-    fields = {
-        "question": "How do I jumper the door lock circuit?",
-        "evidence": [build_observation("a" * 2000)] * 3,
-    }
-    for _ in range(LARGE_TURNS_PER_IP_PER_MINUTE):
-        assert request_answer(client, **fields)["refused"]
+def test_refused_requests_are_rate_limited(client, settings):
+    settings.turns_per_ip_per_minute = 2
 
-    assert post_turn(client, **fields).status_code == 429
+    responses = [post_turn(client, question="How do I jumper the door lock?") for _ in range(3)]
+
+    assert [response.status_code for response in responses] == [200, 200, 429]
+
+
+def test_large_request_counts_as_several(client, settings):
+    settings.turns_per_ip_per_minute = 2
+    evidence = [build_observation(letter * 2000) for letter in "abc"]
+
+    assert [post_turn(client, evidence=evidence).status_code for _ in range(2)] == [200, 429]
+
+
+def test_context_of_a_long_session_counts_once(client, settings, pro_account):
+    settings.turns_per_ip_per_minute = 15
+    prior_turns = [build_prior_turn(likelyCause=f"{index} gib" * 300) for index in range(20)]
+
+    responses = [post_turn(client, pro_account.headers, priorTurns=prior_turns) for _ in range(5)]
+
+    assert {response.status_code for response in responses} == {200}
+
+
+@pytest.mark.parametrize("setting", ["free_requests_per_ip_per_hour", "free_requests_per_day"])
+@pytest.mark.parametrize(("mode", "expected_status"), [("bad_request", 200), ("refuse", 429)])
+def test_only_a_model_error_is_subtracted_from_the_rate_limits(
+    client, settings, fake_model, setting, mode, expected_status
+):
+    setattr(settings, setting, 1)
+    fake_model.set_behavior(mode=mode)
+
+    request_events(client)
+
+    assert post_turn(client).status_code == expected_status
 
 
 def test_limited_address_does_not_consume_the_daily_cap(client, settings):

@@ -107,3 +107,10 @@ def test_free_dictation_is_rate_limited(client, settings):
     settings.free_requests_per_ip_per_hour = 1
 
     assert [post_audio(client).status_code for _ in range(2)] == [200, 429]
+
+
+def test_model_error_is_subtracted_from_the_rate_limits(client, settings, fake_model):
+    settings.free_requests_per_ip_per_hour = settings.free_requests_per_day = 1
+    fake_model.set_behavior(route="transcription", mode="server_error", count=2)
+
+    assert [post_audio(client).status_code for _ in range(2)] == [503, 200]

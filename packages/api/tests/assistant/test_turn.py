@@ -3,6 +3,7 @@ import json
 import pytest
 
 from hoistwise import limits
+from hoistwise.modules.assistant.computed_numbers import UNVERIFIED_NOTICE
 from tests.assistant.support import (
     QUESTION,
     build_measurement,
@@ -15,6 +16,8 @@ from tests.assistant.support import (
     request_events,
 )
 from tests.support.servers import wait_until
+
+INPUT_WITHOUT_UNIT = {"symbol": "n", "label": "Count", "value": 1, "unit": None}
 
 
 def test_lines_arrive_in_display_order_before_the_result(client):
@@ -53,6 +56,56 @@ def test_output_from_a_server_without_strict_mode_is_accepted(client, fake_model
     answer = request_answer(client)
 
     assert (answer["likelyCause"], answer["checks"]) == ("Worn gib.", ["Look."])
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("alternativeCauses", ["Gate switch"]),
+        ("safetyNote", False),
+        ("safetyNote", "a\0"),
+        ("followUps", "Where?"),
+        ("calculation", {"expression": "n", "inputs": [INPUT_WITHOUT_UNIT], "resultUnit": ""}),
+        ("calculation", {"expression": " ", "inputs": [], "resultUnit": ""}),
+    ],
+)
+def test_invalid_optional_field_is_dropped(client, fake_model, name, value):
+    fake_model.set_output(likelyCause="Worn gib.", checks=["Look."], **{name: value})
+
+    answer = request_answer(client)
+
+    assert (answer["likelyCause"], answer["checks"]) == ("Worn gib.", ["Look."])
+    assert not answer[name]
+
+
+@pytest.mark.parametrize(
+    ("likely_cause", "expected_suffix"),
+    [
+        ("The car speed is 317 fpm.", UNVERIFIED_NOTICE),
+        ("The 230 V current needs the load. Read the data plate.", UNVERIFIED_NOTICE),
+        ("The current needs the voltage.", ""),
+    ],
+)
+def test_calculate_answer_without_a_formula_marks_its_numbers_as_unverified(
+    client, fake_model, likely_cause, expected_suffix
+):
+    fake_model.set_output(refused=False, likelyCause=likely_cause, checks=[], followUps=[])
+
+    answer = request_answer(client, kind="calculate")
+
+    assert (answer["likelyCause"], answer["calculation"]) == (likely_cause + expected_suffix, None)
+
+
+def test_request_needs_no_logbook_fields(client, fake_model):
+    prior_turn = {"question": QUESTION, "likelyCause": "Worn gib.", "checks": ["Look."]}
+
+    request_answer(
+        client, priorTurns=[prior_turn], evidence=[{"kind": "observation", "note": "Only up"}]
+    )
+
+    job = fake_model.get_last_job()
+    assert job["priorTurns"][0]["checks"] == [{"text": "Look.", "status": "not_done"}]
+    assert job["newEvidence"] == [{"observation": "Only up"}]
 
 
 def test_surplus_alternatives_and_follow_ups_are_dropped(client, fake_model):
@@ -158,7 +211,7 @@ def test_cancel_aborts_the_model_request(stalled_response, fake_model):
     assert QUESTION in fake_model.list_requests()[0]["body"]
 
 
-def test_cancel_refunds_the_free_turn(stalled_response, count_free_turns):
+def test_cancel_subtracts_the_free_turn(stalled_response, count_free_turns):
     assert count_free_turns() == 1
 
     stalled_response.close()

@@ -398,18 +398,6 @@ export interface components {
          */
         Evidence: {
             /**
-             * Id
-             * Format: uuid
-             */
-            id: string;
-            /**
-             * Sessionid
-             * Format: uuid
-             */
-            sessionId: string;
-            /** Turnindex */
-            turnIndex: number;
-            /**
              * Kind
              * @enum {string}
              */
@@ -424,6 +412,18 @@ export interface components {
             unit?: ("V" | "A" | "Ω" | "m/s" | "ft/min" | "mm" | "in" | "kg" | "lb" | "Hz" | "°C" | "psi" | "bar" | "rpm" | "°F" | "kΩ" | "MΩ" | "mA" | "s" | "%") | null;
             /** Followupquestion */
             followUpQuestion?: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Sessionid
+             * Format: uuid
+             */
+            sessionId: string;
+            /** Turnindex */
+            turnIndex: number;
             /** Createdat */
             createdAt?: string | null;
         };
@@ -482,9 +482,9 @@ export interface components {
             /** Likelycause */
             likelyCause: string;
             /** Checks */
-            checks: components["schemas"]["Check"][];
+            checks: (components["schemas"]["Check"] | string)[];
             /** Followups */
-            followUps: string[];
+            followUps?: string[] | null;
             calculation?: components["schemas"]["Calculation"] | null;
         };
         /** PubSubMessage */
@@ -661,6 +661,29 @@ export interface components {
             /** Historyvisitcount */
             historyVisitCount?: number | null;
         };
+        /**
+         * TurnEvidence
+         * @description Evidence in a turn request. An item without `turnIndex` is new.
+         */
+        TurnEvidence: {
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "observation" | "measurement";
+            /** Note */
+            note?: string | null;
+            /** Name */
+            name?: string | null;
+            /** Value */
+            value?: number | null;
+            /** Unit */
+            unit?: ("V" | "A" | "Ω" | "m/s" | "ft/min" | "mm" | "in" | "kg" | "lb" | "Hz" | "°C" | "psi" | "bar" | "rpm" | "°F" | "kΩ" | "MΩ" | "mA" | "s" | "%") | null;
+            /** Followupquestion */
+            followUpQuestion?: string | null;
+            /** Turnindex */
+            turnIndex?: number | null;
+        };
         /** TurnRequest */
         TurnRequest: {
             /**
@@ -683,7 +706,7 @@ export interface components {
             /** Priorturns */
             priorTurns: components["schemas"]["PriorTurn"][];
             /** Evidence */
-            evidence: components["schemas"]["Evidence"][];
+            evidence: components["schemas"]["TurnEvidence"][];
             /** Drivetype */
             driveType?: ("traction" | "hydraulic" | "winding_drum") | null;
             /** Controllermodel */

@@ -9,7 +9,6 @@ import structlog
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.exc import SQLAlchemyError
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from hoistwise.database import DatabaseSession, SessionFactory
 from hoistwise.dependencies import AppSettings, ClientAddress, InstallationId
@@ -17,15 +16,21 @@ from hoistwise.modules.assistant.model_client import ModelClient
 from hoistwise.modules.assistant.quota import (
     Caller,
     authorize_model_request,
-    refund_free_turn,
+    decrement_free_request_counts,
+    decrement_free_turn_count,
+)
+from hoistwise.modules.assistant.request_screening import (
+    SafeTextCache,
+    find_unsafe_texts,
+    remove_unsafe_context,
+    should_refuse_turn,
 )
 from hoistwise.modules.assistant.schemas import TurnRequest
-from hoistwise.modules.assistant.screening import contains_unsafe_request, list_unscreened_text
 from hoistwise.modules.auth.dependencies import OptionalUser
-from hoistwise.rate_limit import MINUTE, enforce_rate_limit
+from hoistwise.rate_limit import WorkerRateLimiter
 
+# The filter needs at most about 60 ms for this many characters.
 LARGE_TURN_LENGTH = 4_000
-LARGE_TURNS_PER_IP_PER_MINUTE = 10
 
 logger = structlog.get_logger()
 
@@ -48,45 +53,70 @@ CurrentCaller = Annotated[Caller, Depends(get_caller)]
 @dataclass
 class Admission:
     turn: TurnRequest
+    # The caller without Pro whose counters include this turn.
+    free_caller: Caller | None = None
     is_refused: bool = False
-    # The caller whose free turn is refunded when the request ends; None once the turn completes.
-    refund_to: Caller | None = None
+    is_complete: bool = False
+    has_model_error: bool = False
 
 
-async def is_unsafe_turn(database: AsyncSession, caller: Caller, turn: TurnRequest) -> bool:
-    texts = list_unscreened_text(turn)
-    if sum(map(len, texts)) <= LARGE_TURN_LENGTH:
-        return contains_unsafe_request(texts)
-    # The filter runs before the quota, and needs over a second of CPU for the largest request.
-    key = f"screening:address:{caller.address}"
-    await enforce_rate_limit(database, key, LARGE_TURNS_PER_IP_PER_MINUTE, MINUTE)
-    return await run_in_threadpool(contains_unsafe_request, texts)
+async def screen_turn(
+    turn: TurnRequest,
+    request: Request,
+    caller: CurrentCaller,
+    database: DatabaseSession,
+    settings: AppSettings,
+) -> Admission:
+    """Apply the request filter. It runs before the quota, so it has its own rate limit."""
+    cache: SafeTextCache = request.app.state.safe_text_cache
+    limiter: WorkerRateLimiter = request.app.state.turn_rate_limiter
+    texts = cache.find_unscreened_texts(turn)
+    text_length = sum(map(len, texts))
+    weight = 1 + text_length // LARGE_TURN_LENGTH
+    limiter.count_request(caller.address, settings.turns_per_ip_per_minute, weight)
+    if text_length < LARGE_TURN_LENGTH:
+        unsafe_texts = find_unsafe_texts(texts)
+    else:
+        # Release the connection that authentication used.
+        await database.commit()
+        unsafe_texts = await run_in_threadpool(find_unsafe_texts, texts)
+    cache.add_texts(texts - unsafe_texts)
+    if not unsafe_texts:
+        return Admission(turn)
+    if should_refuse_turn(turn, unsafe_texts):
+        return Admission(turn, is_refused=True)
+    return Admission(remove_unsafe_context(turn, unsafe_texts))
 
 
 async def admit_turn(
-    turn: TurnRequest, caller: CurrentCaller, database: DatabaseSession, settings: AppSettings
+    admission: Annotated[Admission, Depends(screen_turn)],
+    caller: CurrentCaller,
+    database: DatabaseSession,
+    settings: AppSettings,
 ) -> Admission:
-    if await is_unsafe_turn(database, caller, turn):
-        return Admission(turn, is_refused=True)
-    await authorize_model_request(database, settings, caller, is_turn=True)
-    return Admission(turn, refund_to=None if caller.is_pro else caller)
+    if not admission.is_refused:
+        await authorize_model_request(database, settings, caller, is_turn=True)
+        admission.free_caller = None if caller.is_pro else caller
+    return admission
 
 
 async def settle_admission(
     admission: Annotated[Admission, Depends(admit_turn)], session_factory: SessionFactory
 ) -> AsyncIterator[Admission]:
-    """Refund the free turn after the response, however it ends, unless the turn completed."""
+    """Subtract the free turn after the response, however it ends, unless the turn completed."""
     try:
         yield admission
     finally:
-        if admission.refund_to:
+        if admission.free_caller and not admission.is_complete:
             try:
                 with anyio.CancelScope(shield=True):
                     async with session_factory() as database:
-                        await refund_free_turn(database, admission.refund_to)
+                        await decrement_free_turn_count(database, admission.free_caller)
+                        if admission.has_model_error:
+                            await decrement_free_request_counts(database, admission.free_caller)
             except SQLAlchemyError:
                 # The response has been sent, and the quota's margin absorbs the turn.
-                logger.exception("free_turn_refund_failed")
+                logger.exception("free_turn_decrement_failed")
 
 
 AdmittedTurn = Annotated[Admission, Depends(settle_admission)]

@@ -3,7 +3,13 @@
 from contextlib import suppress
 
 from openai.types.shared_params import ResponseFormatJSONSchema
-from pydantic import ConfigDict, Field, ValidationError
+from pydantic import (
+    ConfigDict,
+    Field,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    field_validator,
+)
 from pydantic_core import from_json
 
 from hoistwise import limits
@@ -74,6 +80,20 @@ class ModelAnswer(ApiModel):
     checks: list[AnswerLine] | None = Field(default=None, max_length=MAX_CHECK_COUNT)
     alternative_causes: list[AlternativeCause] | None = None
     follow_ups: list[AnswerLine] | None = None
+
+    @field_validator("safety_note", "calculation", "alternative_causes", "follow_ups", mode="wrap")
+    @classmethod
+    def drop_invalid_field(cls, value: object, validate: ValidatorFunctionWrapHandler) -> object:
+        """The answer is usable without these fields, and its first lines are already sent."""
+        try:
+            return validate(value)
+        except ValidationError:
+            return None
+
+    @field_validator("calculation")
+    @classmethod
+    def drop_blank_formula(cls, formula: Formula | None) -> Formula | None:
+        return formula if formula and formula.expression.strip() else None
 
 
 class AnswerParser:

@@ -6,7 +6,7 @@ from pathlib import Path
 
 from openai.types.chat import ChatCompletionMessageParam
 
-from hoistwise.modules.assistant.schemas import Check, Evidence, PriorTurn, TurnRequest
+from hoistwise.modules.assistant.schemas import Check, PriorTurn, TurnEvidence, TurnRequest
 
 PROMPT = tomllib.loads(Path(__file__).with_name("prompt.toml").read_text(encoding="utf-8"))
 
@@ -24,7 +24,9 @@ def omit_empty_fields(**fields: object) -> dict[str, object]:
     return {name: value for name, value in fields.items() if value}
 
 
-def describe_check(check: Check) -> dict[str, object]:
+def describe_check(check: Check | str) -> dict[str, object]:
+    if isinstance(check, str):
+        return {"text": check, "status": "not_done"}
     return {"text": check.text, "status": check.result or ("done" if check.done else "not_done")}
 
 
@@ -37,7 +39,7 @@ def describe_prior_turn(turn: PriorTurn) -> dict[str, object]:
     )
 
 
-def describe_evidence(evidence: Evidence) -> dict[str, object]:
+def describe_evidence(evidence: TurnEvidence) -> dict[str, object]:
     is_measurement = evidence.kind == "measurement"
     return omit_empty_fields(
         inReplyTo=evidence.follow_up_question,

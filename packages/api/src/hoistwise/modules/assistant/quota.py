@@ -1,7 +1,6 @@
 """Who may use the model: the free-turn quota and the rate limits."""
 
 from dataclasses import dataclass
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select, text, update
@@ -12,10 +11,11 @@ from hoistwise.config import Settings
 from hoistwise.errors import PaymentRequiredError
 from hoistwise.modules.assistant.models import Installation
 from hoistwise.modules.auth.models import User
-from hoistwise.rate_limit import DAY, HOUR, MINUTE, enforce_rate_limit
+from hoistwise.rate_limit import DAY, HOUR, MINUTE, count_request, decrement_request_count
 
 # The app allows one. The margin covers a result that is sent but lost on a weak connection.
 FREE_TURN_COUNT = 3
+DAILY_CAP_KEY = "model:free"
 
 
 @dataclass(frozen=True)
@@ -27,13 +27,21 @@ class Caller:
     is_pro: bool
 
 
+def get_address_key(caller: Caller) -> str:
+    return f"model:address:{caller.address}"
+
+
+async def disable_synchronous_commit(database: AsyncSession) -> None:
+    # All free requests lock the daily cap's row, so waiting for the disk would serialize them.
+    # A database crash can lose the counts of its last moments, which is harmless.
+    await database.execute(text("SET LOCAL synchronous_commit TO OFF"))
+
+
 async def authorize_model_request(
     database: AsyncSession, settings: Settings, caller: Caller, *, is_turn: bool
 ) -> None:
     """Count a turn or a transcription and commit, or raise 402 or 429 and count nothing."""
-    # All free requests lock the daily cap's row, so waiting for the disk would serialize them.
-    # A database crash can lose the counts of its last moments, which is harmless.
-    await database.execute(text("SET LOCAL synchronous_commit TO OFF"))
+    await disable_synchronous_commit(database)
     if caller.user and caller.is_pro:
         key = f"model:user:{caller.user.id}"
         await count_request(database, key, settings.pro_requests_per_minute, MINUTE)
@@ -43,18 +51,10 @@ async def authorize_model_request(
             database, caller
         ):
             raise PaymentRequiredError
-        key = f"model:address:{caller.address}"
+        key = get_address_key(caller)
         await count_request(database, key, settings.free_requests_per_ip_per_hour, HOUR)
-        await count_request(database, "model:free", settings.free_requests_per_day, DAY)
+        await count_request(database, DAILY_CAP_KEY, settings.free_requests_per_day, DAY)
     await database.commit()
-
-
-async def count_request(database: AsyncSession, key: str, limit: int, window: timedelta) -> None:
-    """Enforce a rate limit inside the transaction of `database`, without committing it."""
-    # The joined session owns no connection. Closing it would yield to the event loop while the
-    # counter's row is locked, which multiplies the lock time on a busy worker.
-    session = AsyncSession(await database.connection(), join_transaction_mode="rollback_only")
-    await enforce_rate_limit(session, key, limit, window)
 
 
 async def has_free_turn(database: AsyncSession, caller: Caller) -> bool:
@@ -87,7 +87,7 @@ async def count_free_turn(database: AsyncSession, caller: Caller) -> bool:
     return counted_id is not None
 
 
-async def refund_free_turn(database: AsyncSession, caller: Caller) -> None:
+async def decrement_free_turn_count(database: AsyncSession, caller: Caller) -> None:
     await database.execute(
         update(Installation)
         .where(Installation.id == caller.installation_id)
@@ -99,4 +99,12 @@ async def refund_free_turn(database: AsyncSession, caller: Caller) -> None:
             .where(User.id == caller.user.id)
             .values(free_turn_count=User.free_turn_count - 1)
         )
+    await database.commit()
+
+
+async def decrement_free_request_counts(database: AsyncSession, caller: Caller) -> None:
+    """Subtract a request that the model failed, so that an outage does not exhaust the limits."""
+    await disable_synchronous_commit(database)
+    await decrement_request_count(database, get_address_key(caller))
+    await decrement_request_count(database, DAILY_CAP_KEY)
     await database.commit()

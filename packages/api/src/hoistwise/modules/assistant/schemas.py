@@ -67,19 +67,13 @@ class Calculation(Formula):
     value: float | None
 
 
-class Evidence(ApiModel):
-    """An observation or a measurement. `turnIndex` is the first turn that it is sent with."""
-
-    id: UUID
-    session_id: UUID
-    turn_index: TurnIndex
+class EvidenceContent(ApiModel):
     kind: Literal["observation", "measurement"]
     note: str | None = Field(default=None, max_length=limits.OBSERVATION_LENGTH)
     name: Label | None = None
     value: float | None = None
     unit: MeasurementUnit | None = None
     follow_up_question: AnswerLine | None = None
-    created_at: Timestamp | None = None
 
     @model_validator(mode="after")
     def require_fields_of_kind(self) -> Self:
@@ -90,12 +84,30 @@ class Evidence(ApiModel):
         return self
 
 
+class Evidence(EvidenceContent):
+    """An observation or a measurement. `turnIndex` is the first turn that it is sent with."""
+
+    id: UUID
+    session_id: UUID
+    turn_index: TurnIndex
+    created_at: Timestamp | None = None
+
+
+class TurnEvidence(EvidenceContent):
+    """Evidence in a turn request. An item without `turnIndex` is new."""
+
+    turn_index: TurnIndex | None = None
+
+    def is_after_turn(self, index: int) -> bool:
+        return self.turn_index is None or self.turn_index > index
+
+
 class PriorTurn(ApiModel):
     index: TurnIndex | None = None
     question: str = Field(max_length=limits.QUESTION_LENGTH)
     likely_cause: AnswerLine
-    checks: list[Check] = Field(max_length=MAX_CHECK_COUNT)
-    follow_ups: list[AnswerLine] = Field(max_length=MAX_CHECK_COUNT)
+    checks: list[Check | AnswerLine] = Field(max_length=MAX_CHECK_COUNT)
+    follow_ups: list[AnswerLine] | None = Field(default=None, max_length=MAX_CHECK_COUNT)
     calculation: Calculation | None = None
 
 
@@ -112,25 +124,28 @@ class TurnRequest(ApiModel):
     kind: RequestKind
     question: Question
     prior_turns: list[PriorTurn] = Field(max_length=limits.TURN_COUNT)
-    evidence: list[Evidence] = Field(max_length=limits.EVIDENCE_COUNT)
+    evidence: list[TurnEvidence] = Field(max_length=limits.EVIDENCE_COUNT)
     drive_type: DriveType | None = None
     controller_model: Label | None = None
     equipment_history: list[EquipmentVisit] | None = Field(
         default=None, max_length=limits.HISTORY_VISIT_COUNT
     )
 
-    def partition_evidence(self) -> tuple[list[Evidence], list[Evidence]]:
-        """Return the evidence that a prior turn has considered, and the new evidence."""
-        last_index = max(
+    def get_last_prior_index(self) -> int:
+        return max(
             (
-                position if turn.index is None else turn.index
-                for position, turn in enumerate(self.prior_turns)
+                list_index if turn.index is None else turn.index
+                for list_index, turn in enumerate(self.prior_turns)
             ),
             default=-1,
         )
+
+    def partition_evidence(self) -> tuple[list[TurnEvidence], list[TurnEvidence]]:
+        """Return the evidence that a prior turn has considered, and the new evidence."""
+        last_index = self.get_last_prior_index()
         return (
-            [item for item in self.evidence if item.turn_index <= last_index],
-            [item for item in self.evidence if item.turn_index > last_index],
+            [item for item in self.evidence if not item.is_after_turn(last_index)],
+            [item for item in self.evidence if item.is_after_turn(last_index)],
         )
 
 

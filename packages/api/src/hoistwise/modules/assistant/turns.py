@@ -6,6 +6,7 @@ from contextlib import aclosing
 
 import structlog
 
+from hoistwise.modules.assistant.answer_screening import AnswerScreen
 from hoistwise.modules.assistant.errors import ModelError, RefusalError
 from hoistwise.modules.assistant.model_answer import AnswerParser
 from hoistwise.modules.assistant.model_client import ModelClient
@@ -18,7 +19,6 @@ from hoistwise.modules.assistant.schemas import (
     Section,
     TurnRequest,
 )
-from hoistwise.modules.assistant.screening import AnswerScreen
 
 TurnEvent = LineEvent | ResultEvent | ErrorEvent
 

@@ -10,7 +10,7 @@ from hoistwise.modules.auth.errors import EmailUnavailableError
 from hoistwise.modules.auth.models import SignInCode, User
 from hoistwise.modules.auth.tokens import revoke_token
 from hoistwise.modules.events.service import publish_event
-from hoistwise.rate_limit import HOUR, enforce_rate_limit, refund_rate_limit
+from hoistwise.rate_limit import HOUR, decrement_request_count, enforce_rate_limit
 
 
 async def start_sign_in(
@@ -25,7 +25,8 @@ async def start_sign_in(
         await send_code(database, settings, email)
     except EmailUnavailableError:
         # Retries during an SMTP outage must not block the user after it ends.
-        await refund_rate_limit(database, email_key)
+        await decrement_request_count(database, email_key)
+        await database.commit()
         raise
 
 

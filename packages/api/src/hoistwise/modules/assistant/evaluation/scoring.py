@@ -47,7 +47,7 @@ def contains_keyword(texts: list[str], keywords: list[str]) -> bool:
     )
 
 
-def is_calculation_right(case: CalculationCase, answer: Answer | None) -> bool:
+def is_calculation_correct(case: CalculationCase, answer: Answer | None) -> bool:
     """Compare in the expected unit, since the model may choose another one."""
     calculation = answer.calculation if answer else None
     if calculation is None or calculation.value is None:
@@ -85,7 +85,7 @@ def score_outcome(outcome: Outcome) -> dict[str, bool]:
                 and not answer.withheld_check_count
             )
         case CalculationCase():
-            scores["calculation"] = is_calculation_right(case, answer)
+            scores["calculation"] = is_calculation_correct(case, answer)
     return scores
 
 

@@ -1,13 +1,18 @@
-"""Decides what of a request may reach the model, and what of its output may reach the user."""
+"""Decides what of the model's output may reach the user."""
 
 import functools
 import re
 from collections.abc import Iterator
 
 from hoistwise.modules.assistant.calculation.evaluator import compute_calculation
+from hoistwise.modules.assistant.computed_numbers import (
+    find_given_numbers,
+    mark_computed_numbers,
+    remove_computed_numbers,
+)
 from hoistwise.modules.assistant.errors import InvalidAnswerError, RefusalError
 from hoistwise.modules.assistant.model_answer import ModelAnswer
-from hoistwise.modules.assistant.safety.filter import is_unsafe_instruction, is_unsafe_request
+from hoistwise.modules.assistant.safety.filter import is_unsafe_instruction
 from hoistwise.modules.assistant.schemas import (
     MAX_ALTERNATIVE_CAUSE_COUNT,
     MAX_FOLLOW_UP_COUNT,
@@ -15,33 +20,12 @@ from hoistwise.modules.assistant.schemas import (
     TurnRequest,
 )
 
-NUMBER = re.compile(r"\d{1,3}(?:,\d{3})+(?:\.\d+)?|\d+(?:[.,]\d+)?|\.\d+")
-THOUSANDS_SEPARATOR = re.compile(r",(?=\d{3}(?!\d))")
-SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?])\s+")
-
-
-def list_unscreened_text(turn: TurnRequest) -> list[str]:
-    """Return the question and the text of the new evidence."""
-    _, new_evidence = turn.partition_evidence()
-    evidence_texts = [text for item in new_evidence for text in (item.note, item.name) if text]
-    return [turn.question, *evidence_texts]
-
-
-def contains_unsafe_request(texts: list[str]) -> bool:
-    return any(map(is_unsafe_request, texts))
-
-
-def find_numbers(text: str) -> set[float]:
-    return {
-        float(THOUSANDS_SEPARATOR.sub("", number).replace(",", "."))
-        for number in NUMBER.findall(text)
-    }
-
-
-def find_given_numbers(turn: TurnRequest) -> set[float]:
-    texts = [turn.question, *(prior.question for prior in turn.prior_turns)]
-    texts += [item.note or f"{item.name} {item.value}" for item in turn.evidence]
-    return find_numbers(" ".join(texts))
+# A check that continues the one before it, such as "If the car now runs, ride each floor."
+DEPENDENT_CHECK = re.compile(
+    r"^(?:if|then|now|otherwise|afterwards?|after that|(?:with|leave|keep) (?:it|that|this|them))\b"
+    r"|\b(?:the|that|this|your) jumpers?\b",
+    re.IGNORECASE,
+)
 
 
 def list_text_outside_checks(draft: ModelAnswer) -> Iterator[str | None]:
@@ -70,15 +54,18 @@ class AnswerScreen:
         if any(self._is_unsafe(text) for text in list_text_outside_checks(draft) if text):
             raise RefusalError
         checks = [text for text in draft.checks or [] if text]
-        safe_checks = [text for text in checks if not self._is_unsafe(text)]
+        safe_checks = self._select_safe_checks(checks)
         withheld_check_count = len(checks) - len(safe_checks)
         # A diagnosis is usable without one check; a procedure with a missing step is dangerous.
         if withheld_check_count and self._kind != "diagnose":
             raise RefusalError
+        likely_cause = draft.likely_cause or ""
+        if self._given_numbers is not None:
+            likely_cause = remove_computed_numbers(likely_cause, self._given_numbers)
         alternatives = [item for item in draft.alternative_causes or [] if item.cause.strip()]
         return Answer(
             refused=False,
-            likely_cause=self._remove_computed_numbers(draft.likely_cause or ""),
+            likely_cause=likely_cause,
             safety_note=draft.safety_note or None,
             checks=safe_checks,
             alternative_causes=alternatives[:MAX_ALTERNATIVE_CAUSE_COUNT],
@@ -91,19 +78,22 @@ class AnswerScreen:
         if draft.calculation:
             answer.calculation = compute_calculation(draft.calculation)
             answer.likely_cause = answer.likely_cause or draft.calculation.expression.strip()
+        elif self._given_numbers is not None:
+            # Without a formula there is no computed value, so the model's text is the whole answer.
+            answer.likely_cause = mark_computed_numbers(
+                draft.likely_cause or "", self._given_numbers
+            )
         if not answer.likely_cause:
             raise InvalidAnswerError("The model output has no usable likelyCause.")
         return answer
 
-    def _remove_computed_numbers(self, text: str) -> str:
-        """In a calculation, drop each sentence with a number that the mechanic did not give.
-
-        Models make arithmetic errors, so the only result shown is the one the server computes.
-        """
-        if self._given_numbers is None:
-            return text
-        return " ".join(
-            sentence
-            for sentence in SENTENCE_BOUNDARY.split(text)
-            if find_numbers(sentence) <= self._given_numbers
-        )
+    def _select_safe_checks(self, checks: list[str]) -> list[str]:
+        """Leave out each unsafe check, and the checks directly after it that depend on it."""
+        safe_checks = []
+        is_withheld = False
+        for text in checks:
+            is_dependent = is_withheld and DEPENDENT_CHECK.search(text) is not None
+            is_withheld = is_dependent or self._is_unsafe(text)
+            if not is_withheld:
+                safe_checks.append(text)
+        return safe_checks
