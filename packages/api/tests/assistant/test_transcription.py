@@ -109,8 +109,15 @@ def test_free_dictation_is_rate_limited(client, settings):
     assert [post_audio(client).status_code for _ in range(2)] == [200, 429]
 
 
-def test_model_error_is_subtracted_from_the_rate_limits(client, settings, fake_model):
-    settings.free_requests_per_ip_per_hour = settings.free_requests_per_day = 1
+def test_model_error_is_subtracted_from_the_daily_cap(client, settings, fake_model):
+    settings.free_requests_per_day = 1
     fake_model.set_behavior(route="transcription", mode="server_error", count=2)
 
     assert [post_audio(client).status_code for _ in range(2)] == [503, 200]
+
+
+def test_model_error_stays_counted_for_the_address(client, settings, fake_model):
+    settings.free_requests_per_ip_per_hour = 1
+    fake_model.set_behavior(route="transcription", mode="server_error", count=2)
+
+    assert [post_audio(client).status_code for _ in range(2)] == [503, 429]

@@ -16,7 +16,7 @@ from hoistwise.modules.assistant.model_client import ModelClient
 from hoistwise.modules.assistant.quota import (
     Caller,
     authorize_model_request,
-    decrement_free_request_counts,
+    decrement_daily_count,
     decrement_free_turn_count,
 )
 from hoistwise.modules.assistant.request_screening import (
@@ -113,7 +113,7 @@ async def settle_admission(
                     async with session_factory() as database:
                         await decrement_free_turn_count(database, admission.free_caller)
                         if admission.has_model_error:
-                            await decrement_free_request_counts(database, admission.free_caller)
+                            await decrement_daily_count(database)
             except SQLAlchemyError:
                 # The response has been sent, and the quota's margin absorbs the turn.
                 logger.exception("free_turn_decrement_failed")

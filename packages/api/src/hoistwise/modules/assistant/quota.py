@@ -27,10 +27,6 @@ class Caller:
     is_pro: bool
 
 
-def get_address_key(caller: Caller) -> str:
-    return f"model:address:{caller.address}"
-
-
 async def disable_synchronous_commit(database: AsyncSession) -> None:
     # All free requests lock the daily cap's row, so waiting for the disk would serialize them.
     # A database crash can lose the counts of its last moments, which is harmless.
@@ -51,7 +47,7 @@ async def authorize_model_request(
             database, caller
         ):
             raise PaymentRequiredError
-        key = get_address_key(caller)
+        key = f"model:address:{caller.address}"
         await count_request(database, key, settings.free_requests_per_ip_per_hour, HOUR)
         await count_request(database, DAILY_CAP_KEY, settings.free_requests_per_day, DAY)
     await database.commit()
@@ -102,9 +98,11 @@ async def decrement_free_turn_count(database: AsyncSession, caller: Caller) -> N
     await database.commit()
 
 
-async def decrement_free_request_counts(database: AsyncSession, caller: Caller) -> None:
-    """Subtract a request that the model failed, so that an outage does not exhaust the limits."""
+async def decrement_daily_count(database: AsyncSession) -> None:
+    """Subtract a request that the model failed, so that an outage does not exhaust the daily cap.
+
+    It stays counted for its address, which bounds a caller who provokes failures.
+    """
     await disable_synchronous_commit(database)
-    await decrement_request_count(database, get_address_key(caller))
     await decrement_request_count(database, DAILY_CAP_KEY)
     await database.commit()

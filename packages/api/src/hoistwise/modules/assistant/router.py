@@ -11,7 +11,7 @@ from hoistwise.modules.assistant.dependencies import AdmittedTurn, AppModelClien
 from hoistwise.modules.assistant.errors import ModelError
 from hoistwise.modules.assistant.feedback import store_feedback
 from hoistwise.modules.assistant.model_client import open_model_client
-from hoistwise.modules.assistant.quota import authorize_model_request, decrement_free_request_counts
+from hoistwise.modules.assistant.quota import authorize_model_request, decrement_daily_count
 from hoistwise.modules.assistant.request_screening import SafeTextCache
 from hoistwise.modules.assistant.schemas import ErrorEvent, FeedbackRequest, ResultEvent, Transcript
 from hoistwise.modules.assistant.transcription import read_recording, transcribe_recording
@@ -60,7 +60,7 @@ async def transcribe_audio(
         return await transcribe_recording(client, settings.transcription_model_name, recording)
     except ModelError:
         if not caller.is_pro:
-            await decrement_free_request_counts(database, caller)
+            await decrement_daily_count(database)
         raise
 
 
