@@ -41,6 +41,16 @@ test('appends the transcript to the text, including what was typed while recordi
   expect(await page.evaluate(() => fakeRecorder.storedRecordingCount)).toBe(0);
 });
 
+test('the question cannot be submitted until the dictation ends', async ({ page }) => {
+  await getProblemField(page).fill('Fault 27.');
+  await recordSpeech(page);
+  await expect(getButton(page, 'GET DIAGNOSIS')).toBeDisabled();
+
+  await getButton(page, 'Stop dictation').click();
+
+  await expect(getButton(page, 'GET DIAGNOSIS')).toBeEnabled();
+});
+
 test('Cancel uploads nothing', async ({ page, fakeModel }) => {
   await recordSpeech(page);
   await getButton(page, 'Cancel dictation').click();

@@ -1,4 +1,4 @@
-import { expect, requestJson, test } from './support';
+import { expect, openApp, requestJson, test } from './support';
 import { openAppAsPro } from './support/proSession';
 import {
   getButton,
@@ -7,6 +7,7 @@ import {
   getOption,
   getVisibleText,
   logJob,
+  openTab,
   readSharedFile,
   resolveSession,
 } from './support/session';
@@ -41,6 +42,24 @@ test('a second job on a unit is a repeat callback, and its request has the first
   await expect(getVisibleText(page, 'Used 1 earlier visit to this unit')).toBeVisible();
   const [, request] = await fakeModel.listRequests();
   expect(request?.body).toContain('Replaced the top guide roller');
+});
+
+test('a how-to on a recently visited unit is not a repeat callback', async ({ page }) => {
+  await openApp(page);
+  await logJob(page, 'Doors reopen');
+  await getButton(page, 'Add site and unit').click();
+  await getField(page, 'Site').fill('Harbor Tower');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Console');
+  await getButton(page, 'Add site and unit').click();
+  await getField(page, 'Site').fill('Harbor Tower');
+  await getButton(page, 'Done').click();
+  await expect(getVisibleText(page, 'Repeat callback')).toBeVisible();
+
+  await getOption(page, 'How-to').click();
+
+  await expect(getVisibleText(page, 'Repeat callback')).toBeHidden();
 });
 
 test('a job logged offline exports, and syncs on reconnect', async ({ page, context, backend }) => {

@@ -18,6 +18,7 @@ export default function UnitSheet(): ReactElement {
   const { sessionId = '' } = useLocalSearchParams<{ sessionId?: string }>();
   const session = useAppStore('logbook', (state) => selectSession(state, sessionId));
   const consoleUnit = useAppStore('drafts', (state) => state.unit);
+  const consoleKind = useAppStore('drafts', (state) => state.kind);
   const updateConsoleUnit = useAppStore('drafts', (state) => state.updateConsoleUnit);
   const editSession = useSessionEdit(sessionId);
   const goBack = useGoBack();
@@ -43,8 +44,8 @@ export default function UnitSheet(): ReactElement {
         </Row>
       }
     >
-      <UnitFields unit={unit} onChange={saveChanges} />
-      <RepeatCallbackNotice unit={unit} />
+      <UnitFields unit={unit} isEquipmentFixed={!!sessionId} onChange={saveChanges} />
+      <RepeatCallbackNotice unit={unit} kind={session?.kind ?? consoleKind} />
     </Sheet>
   );
 }

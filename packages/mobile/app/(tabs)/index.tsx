@@ -13,6 +13,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 
 export default function ConsoleScreen(): ReactElement {
   const unit = useAppStore('drafts', (state) => state.unit);
+  const kind = useAppStore('drafts', (state) => state.kind);
   return (
     <Screen
       isTab
@@ -26,7 +27,7 @@ export default function ConsoleScreen(): ReactElement {
     >
       <DailyCard />
       <ConsoleForm />
-      <UnitHistory unit={unit} />
+      <UnitHistory unit={unit} kind={kind} />
       <UnsavedSessions />
     </Screen>
   );

@@ -53,3 +53,10 @@ export type TextVariant = keyof typeof typography;
 
 /** Font scale cap for headers and bars, which do not scroll and must leave room for content. */
 export const BAR_MAX_FONT_SCALE = 1.4;
+
+/** Font scale caps for the large variants, whose words would otherwise be wider than the screen. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.4,
+  headline: 1.7,
+};

@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { CODE_LENGTH } from '@/domain/signIn';
 import { useTheme } from '@/hooks/useTheme';
-import { BAR_MAX_FONT_SCALE, borderWidths, radius, sizes } from '@/theme/tokens';
+import { borderWidths, radius, sizes } from '@/theme/tokens';
 
 interface CodeFieldProps {
   code: string;
@@ -34,9 +34,7 @@ export function CodeField({ code, hasError, onChangeText }: CodeFieldProps): Rea
               { backgroundColor: colors.surface, borderColor: getBorderColor(index) },
             ]}
           >
-            <Text variant="title" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-              {code[index]}
-            </Text>
+            <Text variant="title">{code[index]}</Text>
           </View>
         ))}
       </Row>

@@ -73,7 +73,7 @@ export function FormScrollView({
         ref={ref}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         scrollEventThrottle={16}
         onScroll={(event) => {
           scrollOffset.current = event.nativeEvent.contentOffset.y;

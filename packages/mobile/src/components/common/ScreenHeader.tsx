@@ -35,7 +35,12 @@ export function ScreenHeader({
             <IconButton icon="chevron-back" label="Back" onPress={goBack} style={styles.back} />
           )}
           <View style={styles.titles}>
-            <Text variant={variant === 'tab' ? 'title' : 'section'} role="heading" {...textProps}>
+            <Text
+              variant={variant === 'tab' ? 'title' : 'section'}
+              role="heading"
+              allowFontScaling={variant === 'stack'}
+              {...textProps}
+            >
               {title}
             </Text>
             {subtitle ? (

@@ -11,13 +11,14 @@ export function ConsoleSubmitButton(): ReactElement {
   const kind = useAppStore('drafts', (state) => state.kind);
   const isValid = useAppStore('drafts', (state) => isValidQuestion(state.question));
   const isOnline = useAppStore('device', (state) => state.isOnline);
+  const isDictating = useAppStore('device', (state) => state.isDictating);
   const submission = useExclusiveAction(useTurnSubmission().submitConsole);
 
   return (
     <Button
       label={KIND_TEXT[kind].submitLabel}
       trailingIcon="arrow-forward"
-      disabled={!isValid || !isOnline}
+      disabled={!isValid || !isOnline || isDictating}
       isLoading={submission.isRunning}
       onPress={() => void submission.run()}
     />

@@ -20,6 +20,8 @@ import {
 import { EquipmentIcon } from './EquipmentIcon';
 
 const EQUIPMENT_TYPES = Object.keys(EQUIPMENT_LABELS) as EquipmentType[];
+/** The window width, at a font scale of 1, in which the longest label fits three to a row. */
+const THREE_COLUMN_MIN_WIDTH = 310;
 
 interface EquipmentPickerProps {
   value: EquipmentType;
@@ -29,8 +31,8 @@ interface EquipmentPickerProps {
 export function EquipmentPicker({ value, onChange }: EquipmentPickerProps): ReactElement {
   const { colors } = useTheme();
   const { isShort } = useWindowSize();
-  // Enlarged labels fit two to a row, not three.
-  const flexBasis = useWindowDimensions().fontScale >= BAR_MAX_FONT_SCALE ? '45%' : '30%';
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < THREE_COLUMN_MIN_WIDTH ? '45%' : '30%';
 
   return (
     <Row role="radiogroup" aria-label="Equipment" align="stretch" isWrapping>
@@ -58,7 +60,12 @@ export function EquipmentPicker({ value, onChange }: EquipmentPickerProps): Reac
               size={isShort ? iconSizes.md : iconSizes.xl}
               color={colors[contentColor]}
             />
-            <Text variant="label" color={contentColor} isCentered>
+            <Text
+              variant="label"
+              color={contentColor}
+              isCentered
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
               {EQUIPMENT_LABELS[equipmentType]}
             </Text>
           </Touchable>

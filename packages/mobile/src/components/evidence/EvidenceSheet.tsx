@@ -28,6 +28,7 @@ export function EvidenceSheet({ session }: { session: Session }): ReactElement {
   const { submitTurn } = useTurnSubmission();
   const goBack = useGoBack();
   const isOnline = useAppStore('device', (state) => state.isOnline);
+  const isDictating = useAppStore('device', (state) => state.isDictating);
   const question = getCurrentQuestion(session);
   const turnCapacityError = getTurnCapacityError(session);
   const canSend = isOnline && question !== undefined && !turnCapacityError;
@@ -46,6 +47,7 @@ export function EvidenceSheet({ session }: { session: Session }): ReactElement {
         <Button
           label={canSend ? 'Narrow the answer' : 'Save evidence'}
           trailingIcon={canSend ? 'arrow-forward' : undefined}
+          disabled={isDictating}
           isLoading={submission.isRunning}
           onPress={() => void submission.run()}
         />
@@ -60,6 +62,7 @@ export function EvidenceSheet({ session }: { session: Session }): ReactElement {
         label="Evidence type"
         options={EVIDENCE_KIND_LABELS}
         value={draft.kind}
+        disabled={isDictating}
         onChange={(kind) => updateDraft({ kind })}
       />
       {draft.kind === 'measurement' ? (
@@ -80,6 +83,7 @@ export function EvidenceSheet({ session }: { session: Session }): ReactElement {
         icon="add"
         variant="secondary"
         size="md"
+        disabled={isDictating}
         onPress={() => saveDraft({ isEmptyAllowed: false })}
       />
       <EvidenceList

@@ -23,6 +23,7 @@ export function AskSheet({ session }: { session: Session }): ReactElement {
   );
   const updateSessionDraft = useAppStore('drafts', (state) => state.updateSessionDraft);
   const isOnline = useAppStore('device', (state) => state.isOnline);
+  const isDictating = useAppStore('device', (state) => state.isDictating);
   const submission = useExclusiveAction(useTurnSubmission().submitTurn);
   const capacityError = getTurnCapacityError(session);
   const { fieldLabel, placeholder, submitLabel } = KIND_TEXT[session.kind];
@@ -36,7 +37,9 @@ export function AskSheet({ session }: { session: Session }): ReactElement {
         <Button
           label={submitLabel}
           trailingIcon="arrow-forward"
-          disabled={!isOnline || !isValidQuestion(question) || capacityError !== undefined}
+          disabled={
+            !isOnline || isDictating || !isValidQuestion(question) || capacityError !== undefined
+          }
           isLoading={submission.isRunning}
           onPress={() => void submission.run(session.id, question)}
         />

@@ -13,7 +13,7 @@ import {
 } from '@/domain/calculation';
 import type { Calculation } from '@/domain/session';
 import { useTheme } from '@/hooks/useTheme';
-import { BAR_MAX_FONT_SCALE, borderWidths, radius, sizes, spacing } from '@/theme/tokens';
+import { borderWidths, radius, sizes, spacing } from '@/theme/tokens';
 
 interface CalculationResultProps {
   calculation: Calculation;
@@ -33,7 +33,7 @@ export function CalculationResult({
       {value === null ? (
         <Text variant="headline">{formatCalculationResult(calculation)}</Text>
       ) : (
-        <Text variant="display" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} selectable>
+        <Text variant="display" selectable>
           {formatResultValue(value)}{' '}
           <Text variant="headline" color="textSecondary">
             {resultUnit}

@@ -36,8 +36,14 @@ export function FeedbackSheet({ turn }: { turn: Turn }): ReactElement {
   const feedback = useFeedback(turn);
   const goBack = useGoBack();
   const commentError = getLengthError(comment, LIMITS.FEEDBACK_COMMENT_LENGTH);
-  const submission = useExclusiveAction(async () =>
-    feedback.mutate({ reason, comment }, { onSuccess: () => setComment('') }),
+  const submission = useExclusiveAction(
+    () =>
+      new Promise<void>((resolve) => {
+        feedback.mutate(
+          { reason, comment },
+          { onSuccess: () => setComment(''), onSettled: () => resolve() },
+        );
+      }),
   );
 
   if (feedback.isSuccess) {

@@ -57,7 +57,7 @@ export function SessionActions({ session, onShareText }: SessionActionsProps): R
           />
         )}
       </ListCard>
-      <UnitHistory unit={session} />
+      <UnitHistory unit={session} kind={session.kind} />
       <Button
         label="Delete session"
         icon="trash-outline"

@@ -34,7 +34,7 @@ export function SessionDetailScreen({ session }: { session: Session }): ReactEle
   const { isNarrow } = useWindowSize();
   const askIcon = hasTurns ? 'refresh' : 'pulse';
 
-  function continueAsking(): void {
+  function resumeSession(): void {
     editSession(reopenSession);
     const { sessionDrafts, updateSessionDraft } = drafts.getState();
     if (!hasTurns && !sessionDrafts[session.id]?.question) {
@@ -63,7 +63,7 @@ export function SessionDetailScreen({ session }: { session: Session }): ReactEle
               label={hasTurns || session.status === 'resolved' ? 'Reopen' : 'Get diagnosis'}
               icon={isNarrow ? undefined : askIcon}
               variant="secondary"
-              onPress={continueAsking}
+              onPress={resumeSession}
               style={styles.action}
             />
             <Button

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorRole } from '@/theme/colors';
-import { BAR_MAX_FONT_SCALE, opacities, spacing } from '@/theme/tokens';
+import { opacities, spacing } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,7 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   label: string;
-  /** Text under the icon, for toolbars. */
+  /** Text under the icon, for toolbars. Like a tab's label, it ignores the font scale. */
   caption?: string;
   color?: ColorRole;
 }
@@ -32,12 +32,7 @@ export function IconButton({
     >
       <Icon name={icon} color={color} />
       {caption && (
-        <Text
-          variant="captionStrong"
-          color="textSecondary"
-          isCentered
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        >
+        <Text variant="captionStrong" color="textSecondary" isCentered allowFontScaling={false}>
           {caption}
         </Text>
       )}

@@ -3,7 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorRole } from '@/theme/colors';
-import { BAR_MAX_FONT_SCALE, borderWidths, radius, shadows, spacing } from '@/theme/tokens';
+import {
+  BAR_MAX_FONT_SCALE,
+  borderWidths,
+  opacities,
+  radius,
+  shadows,
+  spacing,
+} from '@/theme/tokens';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,6 +22,7 @@ interface SegmentedControlProps<Value extends string> {
   value: Value;
   onChange: (value: Value) => void;
   selectedColor?: ColorRole;
+  disabled?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -23,6 +31,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   selectedColor = 'primary',
+  disabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   const selectedStyle = {
@@ -35,13 +44,14 @@ export function SegmentedControl<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
+      style={[styles.track, { backgroundColor: colors.surfaceMuted }, disabled && styles.disabled]}
     >
       {(Object.keys(options) as Value[]).map((option) => (
         <Touchable
           key={option}
           role="radio"
           aria-checked={option === value}
+          disabled={disabled}
           onPress={() => onChange(option)}
           style={[styles.segment, option === value && selectedStyle]}
         >
@@ -63,5 +73,6 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: spacing.xxs, borderRadius: radius.button },
+  disabled: { opacity: opacities.disabled },
   segment: { flex: 1, justifyContent: 'center', borderRadius: radius.field },
 });

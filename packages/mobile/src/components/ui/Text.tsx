@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorRole } from '@/theme/colors';
-import { typography, type TextVariant } from '@/theme/tokens';
+import { MAX_FONT_SCALES, typography, type TextVariant } from '@/theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,6 +21,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         typography[variant],
         { color: colors[color], flexShrink: 1, minWidth: 0 },

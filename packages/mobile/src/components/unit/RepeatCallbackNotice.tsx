@@ -3,17 +3,22 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/common/Notice';
 import { formatDate } from '@/domain/dates';
 import { findRecentCallback } from '@/domain/equipmentHistory';
-import { getDisplayTitle, type UnitDetails } from '@/domain/session';
+import { getDisplayTitle, type RequestKind, type UnitDetails } from '@/domain/session';
 import { useEarlierVisits } from '@/hooks/useEarlierVisits';
 
 interface RepeatCallbackNoticeProps {
   /** A session, or a draft unit without `createdAt`. */
   unit: UnitDetails & { createdAt?: string };
+  /** Only a diagnosis is a callback. */
+  kind: RequestKind;
 }
 
-export function RepeatCallbackNotice({ unit }: RepeatCallbackNoticeProps): ReactElement | null {
+export function RepeatCallbackNotice({
+  unit,
+  kind,
+}: RepeatCallbackNoticeProps): ReactElement | null {
   const callback = findRecentCallback(useEarlierVisits(unit), unit.createdAt ?? new Date());
-  if (!callback) return null;
+  if (!callback || kind !== 'diagnose') return null;
   return (
     <Notice
       tone="accent"

@@ -21,10 +21,12 @@ const NAME_FIELD_PROPS = {
 
 interface UnitFieldsProps {
   unit: UnitDetails;
+  /** Set for an existing session, whose equipment type a suggestion must not change. */
+  isEquipmentFixed?: boolean;
   onChange: (changes: Partial<UnitDetails>) => void;
 }
 
-export function UnitFields({ unit, onChange }: UnitFieldsProps): ReactElement {
+export function UnitFields({ unit, isEquipmentFixed, onChange }: UnitFieldsProps): ReactElement {
   return (
     <>
       <AutosaveField
@@ -36,6 +38,7 @@ export function UnitFields({ unit, onChange }: UnitFieldsProps): ReactElement {
       />
       <UnitSuggestions
         typedUnit={unit}
+        isEquipmentFixed={isEquipmentFixed}
         onSelect={(knownUnit) => {
           Keyboard.dismiss();
           onChange(knownUnit);

@@ -6,7 +6,12 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatDate } from '@/domain/dates';
 import { LIMITS } from '@/domain/limits';
-import { getDisplayTitle, type Session, type UnitDetails } from '@/domain/session';
+import {
+  getDisplayTitle,
+  type RequestKind,
+  type Session,
+  type UnitDetails,
+} from '@/domain/session';
 import { formatCount, joinLabels } from '@/domain/text';
 import { getSessionHref } from '@/hooks/routes';
 import { useEarlierVisits } from '@/hooks/useEarlierVisits';
@@ -18,15 +23,20 @@ function describeOutcome({ resolution, findings }: Session): string {
   return findings.trim() ? `Found: ${findings.trim()}` : 'No fix recorded';
 }
 
+interface UnitHistoryProps {
+  unit: UnitDetails | Session;
+  kind: RequestKind;
+}
+
 /** The latest earlier visits to a unit, each with its fix. */
-export function UnitHistory({ unit }: { unit: UnitDetails | Session }): ReactElement | null {
+export function UnitHistory({ unit, kind }: UnitHistoryProps): ReactElement | null {
   const router = useRouter();
   const visits = useEarlierVisits(unit);
   if (visits.length === 0) return null;
 
   return (
     <Section title="Earlier visits" detail={formatCount(visits.length, 'visit')}>
-      <RepeatCallbackNotice unit={unit} />
+      <RepeatCallbackNotice unit={unit} kind={kind} />
       <ListCard>
         {visits.slice(0, LIMITS.HISTORY_VISIT_COUNT).map((visit) => (
           <ListRow
