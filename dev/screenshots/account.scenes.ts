@@ -40,6 +40,12 @@ test('Sign-in and Account', async ({ page, backend, steps }) => {
   const { selectTab, pressButton, fillField, setOffline, failRequests, restoreRequests } = steps;
   const enterCode = (code: string) => () => page.getByLabel('Sign-in code').fill(code);
   const enterSentCode = async (): Promise<void> => enterCode(await readSignInCode(backend, LONG_EMAIL))();
+  const lockCode = async (): Promise<void> => {
+    for (let attempt = 0; attempt < 5; attempt += 1) {
+      await Promise.all([page.waitForResponse('**/auth/verify'), enterCode('000000')()]);
+      await page.getByRole('alert').waitFor();
+    }
+  };
   const runSql = (sql: string) => () => queryDatabase(backend.databaseUrl, sql);
   const sendCode = pressButton('Email me a code');
   await openApp(page);
@@ -51,6 +57,7 @@ test('Sign-in and Account', async ({ page, backend, steps }) => {
     ['sign-in-code',          'Check your email',    restoreRequests(), sendCode, enterCode('481')],
     ['sign-in-wrong-code',    'code isn’t right',    enterCode('000000')],
     ['sign-in-expired-code',  'code has expired',    runSql('UPDATE sign_in_codes SET expires_at = now()'), enterSentCode],
+    ['sign-in-locked-code',   'Too many wrong',      pressButton('Send a new code'), lockCode],
     ['settings-signed-in',    'Free plan',           pressButton('Send a new code'), enterCode(''), enterSentCode],
     ['account',               'Leaving for good',    pressButton(/Free plan/)],
     ['account-offline-end',   'needs internet',      setOffline(true)],
@@ -75,6 +82,7 @@ test('Paywall', async ({ page, backend, steps }) => {
     ['paywall-nothing-to-restore', 'Nothing to restore',    closePaywall, () => signIn(page, backend, createUniqueEmail()), selectTab('Console'), openPaywall, pressButton('Restore purchases')],
     ['paywall-cancelled',          'Purchase cancelled',    setBilling('cancelled'), subscribe],
     ['paywall-failed',             'didn’t go through',     setBilling('failure'), subscribe],
+    ['paywall-restore-failed',     'store didn’t answer',   pressButton('Restore purchases')],
     ['paywall-pending',            'Waiting for approval',  setBilling('pending'), subscribe],
     ['paywall-activating',         'Activating',            failRequests('**/billing/purchases'), setBilling('success')],
     ['settings-pro-end',           'Active through',        restoreRequests(), pressButton('Try again'), selectTab('Settings')],
