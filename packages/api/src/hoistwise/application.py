@@ -1,5 +1,6 @@
 """Assembly of the FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -29,7 +30,9 @@ ROUTERS = (
 
 
 @asynccontextmanager
-async def manage_connection_pool(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # A full collection would otherwise scan every imported module, and stall all open streams.
+    gc.freeze()
     async with create_session_factory(app.state.settings) as session_factory:
         app.state.session_factory = session_factory
         yield
@@ -40,7 +43,7 @@ def create_unconfigured_app() -> FastAPI:
     app = FastAPI(
         title="Hoistwise API",
         version="1.0.0",
-        lifespan=manage_connection_pool,
+        lifespan=manage_lifespan,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,
