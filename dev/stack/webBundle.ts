@@ -16,7 +16,8 @@ export const API_URL_PLACEHOLDER = 'http://api-url-placeholder.invalid';
 const CACHE_DIRECTORY = path.join(os.tmpdir(), `hoistwise-web-bundles-${os.userInfo().uid}`);
 const CACHE_RETENTION_MS = 60 * 60 * 1000;
 const SOURCE_FILE_PATTERN = /(?<!\.test)\.(tsx?|js|json|png)$/;
-const IGNORED_DIRECTORY_PATTERN = /(^|\/)(node_modules|\.expo|android|ios|screenshots|stack|testing)\//;
+const IGNORED_DIRECTORY_PATTERN =
+  /(^|\/)(node_modules|\.expo|android|ios|screenshots|stack|testing)\//;
 
 const BUNDLE_ENVIRONMENT = {
   EXPO_PUBLIC_API_URL: API_URL_PLACEHOLDER,

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { RepeatCallbackNotice } from '@/components/unit/RepeatCallbackNotice';
 import { UnitFields } from '@/components/unit/UnitFields';
 import type { UnitDetails } from '@/domain/session';
-import { changeUnit, EMPTY_UNIT_FIELDS } from '@/domain/units';
+import { changeUnit, EMPTY_UNIT_FIELDS } from '@/domain/equipmentUnits';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSessionEdit } from '@/hooks/useSessionEdit';

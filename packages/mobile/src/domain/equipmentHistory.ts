@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isUnsafeRequest } from './safetyFilter';
 import { compareByNewest, type Session, type UnitDetails } from './session';
 import { hasAnswer } from './status';
-import { getUnitKey } from './units';
+import { getUnitKey } from './equipmentUnits';
 
 const REPEAT_CALLBACK_DAYS = 30;
 

@@ -106,7 +106,7 @@ export function countDoneChecks(turn: Turn): number {
 }
 
 /** Whether the session has evidence or ticked checks that no answer has considered yet. */
-export function hasUnsentWork(session: Session): boolean {
+export function hasUnsentEvidenceOrChecks(session: Session): boolean {
   const lastAnswer = session.turns.findLast((turn) => turn.state === 'complete');
   const doneCheckCount = lastAnswer ? countDoneChecks(lastAnswer) : 0;
   return doneCheckCount > 0 || getPendingEvidence(session).length > 0;

@@ -4,7 +4,7 @@ import { getEntitlement } from '@/domain/entitlement';
 import { selectIsSignInExpired } from '@/stores/account.store';
 
 import { useAppContext } from './useAppContext';
-import { useVisitScreen } from './useVisitScreen';
+import { useAwaitedNavigation } from './useAwaitedNavigation';
 
 /**
  * Returns a function that resolves to whether the user may send text or audio to the assistant.
@@ -13,14 +13,14 @@ import { useVisitScreen } from './useVisitScreen';
 export function useAssistantAccess(): () => Promise<boolean> {
   const { settings, account } = useAppContext().stores;
   const navigation = useNavigation();
-  const visitScreen = useVisitScreen();
+  const navigateAndWait = useAwaitedNavigation();
 
   const hasConsent = (): boolean => settings.getState().aiConsent === 'granted';
   const isSignInExpired = (): boolean => selectIsSignInExpired(account.getState());
   const isEntitled = (): boolean => getEntitlement(account.getState(), new Date()) !== 'none';
 
   return async () => {
-    if (!hasConsent()) await visitScreen('/welcome');
+    if (!hasConsent()) await navigateAndWait('/welcome');
     if (!hasConsent()) return false;
 
     // A former subscriber may have renewed since the cached user was fetched.
@@ -29,10 +29,10 @@ export function useAssistantAccess(): () => Promise<boolean> {
       if (!navigation.isFocused()) return false;
     }
 
-    if (isSignInExpired()) await visitScreen('/sign-in');
+    if (isSignInExpired()) await navigateAndWait('/sign-in');
     if (isSignInExpired()) return false;
 
-    if (!isEntitled()) await visitScreen('/paywall');
+    if (!isEntitled()) await navigateAndWait('/paywall');
     return isEntitled();
   };
 }

@@ -12,7 +12,7 @@ import {
 import { useAppContext } from './useAppContext';
 import { useAssistantAccess } from './useAssistantAccess';
 import { useExclusiveAction } from './useExclusiveAction';
-import { useVisitScreen } from './useVisitScreen';
+import { useAwaitedNavigation } from './useAwaitedNavigation';
 
 /** Dictation for one field. The audio is deleted when the calling component unmounts. */
 export function useDictation(onTranscript: (text: string) => void): DictationState {
@@ -22,7 +22,7 @@ export function useDictation(onTranscript: (text: string) => void): DictationSta
   const state = useStore(store);
   const { finishRecording, cancelDictation } = state;
   const requestAccess = useAssistantAccess();
-  const visitScreen = useVisitScreen();
+  const navigateAndWait = useAwaitedNavigation();
   const isMounted = useRef(false);
   const isFocused = useRef(false);
 
@@ -30,7 +30,7 @@ export function useDictation(onTranscript: (text: string) => void): DictationSta
     if (outcome?.type === 'transcribed') onTranscript(outcome.text);
     const needsPro =
       outcome?.type === 'uploadFailed' && hasErrorCode(outcome.error, 'payment_required');
-    if (needsPro && isFocused.current) void visitScreen('/paywall');
+    if (needsPro && isFocused.current) void navigateAndWait('/paywall');
   });
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { LIMITS } from '@/domain/limits';
 import { saveToLogbook, type UnitDetails } from '@/domain/session';
 import { collapseWhitespace, getLengthError } from '@/domain/text';
-import { changeUnit } from '@/domain/units';
+import { changeUnit } from '@/domain/equipmentUnits';
 
 import { getSessionHref } from './routes';
 import { useAppContext } from './useAppContext';

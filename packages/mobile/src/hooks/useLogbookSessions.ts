@@ -1,17 +1,25 @@
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { listLogbookSessions } from '@/domain/logbookRows';
 import { getSearchText } from '@/domain/search';
 import type { Session } from '@/domain/session';
 
-import { useAppStore } from './useAppStore';
+import { useAppContext } from './useAppContext';
 
 const INDEX_BATCH_SIZE = 250;
 
 /** The Logbook's sessions, newest first, prepared for search. */
 export function useLogbookSessions(): Session[] {
-  // Deferred, so that typing in a session's notes is never held up by the list beneath it.
-  const sessionsById = useDeferredValue(useAppStore('logbook', (state) => state.sessions));
+  const { logbook } = useAppContext().stores;
+  const [sessionsById, setSessionsById] = useState(logbook.getState().sessions);
+  // Subscribed only while visible, so that typing in a session does not render the list beneath it.
+  useFocusEffect(
+    useCallback(() => {
+      setSessionsById(logbook.getState().sessions);
+      return logbook.subscribe(({ sessions }) => setSessionsById(sessions));
+    }, [logbook]),
+  );
   const sessions = useMemo(() => listLogbookSessions(sessionsById.values()), [sessionsById]);
 
   // Search texts are computed between frames, so that the first keystroke does not have to.

@@ -6,7 +6,7 @@ import type { PurchaseOutcome } from '@/stores/subscription.store';
 import { useAppContext } from './useAppContext';
 import { useAppStore } from './useAppStore';
 import { useExclusiveAction } from './useExclusiveAction';
-import { useVisitScreen } from './useVisitScreen';
+import { useAwaitedNavigation } from './useAwaitedNavigation';
 
 export type SubscriptionAction = 'purchaseSubscription' | 'restorePurchases' | 'resendPurchase';
 
@@ -22,7 +22,7 @@ export interface Subscription {
 
 export function useSubscription(): Subscription {
   const { account, subscription } = useAppContext().stores;
-  const visitScreen = useVisitScreen();
+  const navigateAndWait = useAwaitedNavigation();
   const isPro = useAppStore('account', (state) => isProActive(state.user, new Date()));
   const hasUnrecordedPurchase = useAppStore('subscription', (state) => !!state.unrecordedPurchase);
   const [lastAction, setLastAction] = useState<SubscriptionAction | null>(null);
@@ -32,7 +32,7 @@ export function useSubscription(): Subscription {
     setLastAction(action);
     setOutcome(null);
     if (!account.getState().token) {
-      await visitScreen('/sign-in');
+      await navigateAndWait('/sign-in');
       if (!account.getState().token) return;
       // The account may have Pro already, or an interrupted purchase. Neither is charged again.
       const resendOutcome = await subscription.getState().resendPurchase();

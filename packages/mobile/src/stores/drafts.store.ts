@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { EMPTY_EVIDENCE_DRAFT, MEASUREMENT_UNITS, type EvidenceDraft } from '@/domain/evidence';
 import type { UnitDetails } from '@/domain/session';
-import { changeUnit } from '@/domain/units';
+import { changeUnit } from '@/domain/equipmentUnits';
 
 import type { StoreDependencies } from './dependencies';
 import { persistStore } from './storage/persistStore';

@@ -15,7 +15,7 @@ import {
   restartTurn,
   updateTurn,
 } from '@/domain/turns';
-import { getUnitKey } from '@/domain/units';
+import { getUnitKey } from '@/domain/equipmentUnits';
 
 import type { AccountState } from './account.store';
 import type { StoreDependencies } from './dependencies';

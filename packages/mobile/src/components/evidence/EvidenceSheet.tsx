@@ -10,7 +10,7 @@ import { TextField } from '@/components/ui/TextField';
 import { getTurnCapacityError } from '@/domain/capacity';
 import { getPendingEvidence } from '@/domain/evidence';
 import type { Session } from '@/domain/session';
-import { getCurrentQuestion, hasUnsentWork } from '@/domain/turns';
+import { getCurrentQuestion, hasUnsentEvidenceOrChecks } from '@/domain/turns';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useEvidenceForm } from '@/hooks/useEvidenceForm';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
@@ -34,7 +34,7 @@ export function EvidenceSheet({ session }: { session: Session }): ReactElement {
   const canSend = isOnline && question !== undefined && !turnCapacityError;
 
   const submission = useExclusiveAction(async () => {
-    if (!saveDraft({ isEmptyAllowed: hasUnsentWork(session) })) return;
+    if (!saveDraft({ isEmptyAllowed: hasUnsentEvidenceOrChecks(session) })) return;
     if (canSend) await submitTurn(session.id, question);
     else goBack();
   });

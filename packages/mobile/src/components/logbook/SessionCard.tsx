@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { formatListDate } from '@/domain/dates';
 import { CONFLICT_COPY_LABEL } from '@/domain/labels';
 import { getDisplayTitle, type Session } from '@/domain/session';
-import { formatSessionSubtitle } from '@/domain/units';
+import { formatSessionSubtitle } from '@/domain/equipmentUnits';
 import { useTheme } from '@/hooks/useTheme';
 import { iconSizes, spacing } from '@/theme/tokens';
 

@@ -9,7 +9,7 @@ import { StatusBadge } from '@/components/ui/StatusBadge';
 import { PartialAnswer } from '@/components/working/PartialAnswer';
 import { TurnFailureNotice } from '@/components/working/TurnFailureNotice';
 import { getPendingEvidence, getTurnEvidence } from '@/domain/evidence';
-import { formatSessionSubtitle } from '@/domain/units';
+import { formatSessionSubtitle } from '@/domain/equipmentUnits';
 import { lightTheme, ThemeContext } from '@/theme/ThemeContext';
 
 import { AnswerSections } from './AnswerSections';

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { UnitHistory } from '@/components/unit/UnitHistory';
 import { saveToLogbook, type Session } from '@/domain/session';
 import { joinLabels } from '@/domain/text';
-import { formatUnitEquipment, formatUnitName } from '@/domain/units';
+import { formatUnitEquipment, formatUnitName } from '@/domain/equipmentUnits';
 import { getUnitHref } from '@/hooks/routes';
 import { useEvidenceSheet } from '@/hooks/useEvidenceSheet';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';

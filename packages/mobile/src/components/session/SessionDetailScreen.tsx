@@ -12,7 +12,7 @@ import { CONFLICT_COPY_LABEL, EQUIPMENT_LABELS } from '@/domain/labels';
 import { getDisplayTitle, type Session } from '@/domain/session';
 import { reopenSession } from '@/domain/status';
 import { joinLabels } from '@/domain/text';
-import { formatUnitName } from '@/domain/units';
+import { formatUnitName } from '@/domain/equipmentUnits';
 import { getSessionHref } from '@/hooks/routes';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useSessionEdit } from '@/hooks/useSessionEdit';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import type { UnitDetails } from '@/domain/session';
-import { formatUnitEquipment, formatUnitName } from '@/domain/units';
+import { formatUnitEquipment, formatUnitName } from '@/domain/equipmentUnits';
 import { getUnitHref } from '@/hooks/routes';
 
 /** Opens the unit sheet for the Console draft. */

@@ -7,7 +7,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DRIVE_LABELS } from '@/domain/labels';
 import { LIMITS } from '@/domain/limits';
 import type { DriveType, UnitDetails } from '@/domain/session';
-import { hasDriveType } from '@/domain/units';
+import { hasDriveType } from '@/domain/equipmentUnits';
 
 import { UnitSuggestions } from './UnitSuggestions';
 

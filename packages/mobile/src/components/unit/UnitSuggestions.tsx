@@ -11,7 +11,7 @@ import {
   getUnitKey,
   listKnownUnits,
   suggestUnits,
-} from '@/domain/units';
+} from '@/domain/equipmentUnits';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppStore } from '@/hooks/useAppStore';
 

@@ -3,7 +3,7 @@ import { getSymptom } from '../equipmentHistory';
 import { EQUIPMENT_LABELS } from '../labels';
 import { getDisplayTitle, type Session } from '../session';
 import { joinLabels } from '../text';
-import { formatUnitName } from '../units';
+import { formatUnitName } from '../equipmentUnits';
 
 /** A short plain-text record for a ticket system. It holds only what the mechanic wrote. */
 export function formatCallbackRecord(session: Session): string {

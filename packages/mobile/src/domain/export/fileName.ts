@@ -1,7 +1,7 @@
 import { formatDateKey } from '../dates';
 import { getDisplayTitle, type Session } from '../session';
 import { truncateText } from '../text';
-import { formatUnitName } from '../units';
+import { formatUnitName } from '../equipmentUnits';
 
 /** At four UTF-8 bytes a character, the whole name stays under the 255-byte file name limit. */
 const MAX_DESCRIPTION_LENGTH = 56;

@@ -22,7 +22,7 @@ export const PRINT_STYLES = new Markup(`
   h2 { margin: 16pt 0 6pt; padding-bottom: 3pt; border-bottom: 1.5pt solid ${colors.primary}; font-size: 13pt; }
   h3 { font-size: 11.5pt; }
   h4 { margin: 8pt 0 2pt; color: ${colors.primary}; }
-  dl { display: grid; grid-template-columns: repeat(4, 1fr); gap: 8pt 10pt; margin-top: 12pt; }
+  dl { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8pt 14pt; margin-top: 12pt; }
   dt { color: ${colors.textSecondary}; }
   dd, .lead { font-weight: 600; }
   .entry { margin-top: 12pt; padding-left: 10pt; border-left: 2pt solid ${colors.border}; }

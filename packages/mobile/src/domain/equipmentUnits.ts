@@ -11,6 +11,9 @@ export const EMPTY_UNIT_FIELDS: Omit<UnitDetails, 'equipmentType'> = {
   controllerModel: null,
 };
 
+// History lookups compare the key of every session, and sessions are immutable.
+const unitKeyCache = new WeakMap<UnitDetails, string | undefined>();
+
 function normalizeName(name: string | null | undefined): string {
   return foldText(name ?? '').replace(/\s+/g, '');
 }
@@ -20,9 +23,12 @@ function normalizeName(name: string | null | undefined): string {
  * because "Car 2" alone could be in any building.
  */
 export function getUnitKey(unit: UnitDetails): string | undefined {
-  const site = normalizeName(unit.siteName);
-  if (site === '') return undefined;
-  return [site, normalizeName(unit.equipmentLabel), unit.equipmentType].join('\n');
+  if (!unitKeyCache.has(unit)) {
+    const site = normalizeName(unit.siteName);
+    const key = [site, normalizeName(unit.equipmentLabel), unit.equipmentType].join('\n');
+    unitKeyCache.set(unit, site === '' ? undefined : key);
+  }
+  return unitKeyCache.get(unit);
 }
 
 /** "Harbor Tower · Car 2", or an empty string. */

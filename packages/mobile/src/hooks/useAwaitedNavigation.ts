@@ -2,7 +2,7 @@ import { useFocusEffect, useRouter, type Href } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
 /** Returns a function that opens a screen and resolves when the user is back on this one. */
-export function useVisitScreen(): (href: Href) => Promise<void> {
+export function useAwaitedNavigation(): (href: Href) => Promise<void> {
   const router = useRouter();
   const resolveVisit = useRef<(() => void) | null>(null);
 

@@ -1,6 +1,6 @@
 import { buildSession } from '@/testing/sessions';
 
-import { listKnownUnits, suggestUnits } from './units';
+import { listKnownUnits, suggestUnits } from './equipmentUnits';
 
 const CAR_2 = {
   equipmentType: 'elevator',
