@@ -14,8 +14,8 @@ function createPlatformServices(): DeviceServices {
   if (Platform.OS === 'web') return createBrowserServices();
   // Loaded on demand, because the native modules behind it throw on import in a browser.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const phone: typeof import('@/services/deviceServices') = require('@/services/deviceServices');
-  return phone.createDeviceServices();
+  const deviceModule: typeof import('@/services/deviceServices') = require('@/services/deviceServices');
+  return deviceModule.createDeviceServices();
 }
 
 const billing = createFakeBilling();

@@ -78,3 +78,13 @@ test('Email me a code sends one code', async ({ page }) => {
   await expect(page.getByLabel('Sign-in code')).toBeVisible();
   expect(getRequestCount()).toBe(1);
 });
+
+test('a new question in a session adds one turn', async ({ page, backend }) => {
+  await openAppAsPro(page, backend);
+  await getDiagnosis(page);
+  await getButton(page, 'Ask another question').click();
+  await getField(page, 'Your question').fill('Now the doors reopen at the lobby');
+  const getRequestCount = await doubleTap(getButton(page, 'GET DIAGNOSIS'), '/ai/turn');
+  await expect(getVisibleText(page, 'Answer 2 of 2')).toBeVisible();
+  expect(getRequestCount()).toBe(1);
+});

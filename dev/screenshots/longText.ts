@@ -1,6 +1,6 @@
 import { buildEvidence, buildSession, buildTurn } from '@/testing/sessions';
 
-export const LONG_EMAIL = 'maximiliana.featherstonehaugh@vertical-transportation.example.com';
+export const LONG_EMAIL = 'night-shift.route-mechanic.north@vertical-transportation.example.com';
 export const LONG_SITE = 'Saint Bartholomew Regional Medical Center, North Surgical Pavilion';
 export const LONG_QUESTION =
   'Car stops with a jolt between 14 and 15 going up with a full load, mostly in the afternoon. ' +

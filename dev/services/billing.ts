@@ -26,7 +26,7 @@ type KeyValueStorage = Pick<typeof AsyncStorage, 'getItem' | 'setItem' | 'remove
 const SCENARIO_KEY = 'dev.billing.scenario';
 const PURCHASE_KEY = 'dev.billing.purchase';
 
-/** `storage` plays the store account: it keeps the purchase across reloads. */
+/** `storage` simulates the store account: it keeps the purchase across reloads. */
 export function createFakeBilling(storage: KeyValueStorage = AsyncStorage): FakeBilling {
   const listeners = new Set<() => void>();
 

@@ -40,7 +40,7 @@ async function runSteps(devices: SimulatedDevice[], steps: History['steps']): Pr
 }
 
 /** The first round pushes every device's changes, and the second pulls them. */
-async function syncReliably(devices: SimulatedDevice[]): Promise<void> {
+async function syncAllDevices(devices: SimulatedDevice[]): Promise<void> {
   for (const device of [...devices, ...devices]) {
     device.stores.device.setState({ isOnline: true });
     await device.syncWithEvents([]);
@@ -58,10 +58,10 @@ async function checkHistory(backend: Backend, history: History): Promise<Session
   );
   // A session that all devices start with makes conflicts frequent.
   devices[0]!.applyChange({ type: 'create', sessionIndex: 0 });
-  await syncReliably(devices);
+  await syncAllDevices(devices);
 
   await runSteps(devices, history.steps);
-  await syncReliably(devices);
+  await syncAllDevices(devices);
 
   const newDevice = await launchNodeDevice(backend.apiUrl, account);
   await newDevice.sync.getState().syncNow();

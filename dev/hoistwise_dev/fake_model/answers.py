@@ -21,7 +21,7 @@ class Scenario(CamelCaseModel):
     evidence_pattern: str = ""
     answer: CannedAnswer
 
-    def fits_job(self, job: Job) -> bool:
+    def matches_job(self, job: Job) -> bool:
         evidence_text = " ".join(
             f"{item.measurement}: {item.reading}" for item in job.new_evidence if item.measurement
         )
@@ -66,7 +66,7 @@ def describe_change(job: Job) -> str | None:
 def compose_answer(job: Job) -> CannedAnswer:
     if job.kind == "calculate":
         return compose_calculation(job)
-    scenario = next(scenario for scenario in SCENARIOS if scenario.fits_job(job))
+    scenario = next(scenario for scenario in SCENARIOS if scenario.matches_job(job))
     answer = scenario.answer.model_copy(deep=True)
     if change := describe_change(job):
         answer.likely_cause = f"{change} {answer.likely_cause}"

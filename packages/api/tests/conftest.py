@@ -121,7 +121,7 @@ def start_server():
 def create_account(database, settings):
     """`create_account(is_pro=False, **user_fields)` stores a signed-in user."""
 
-    def create(is_pro=False, **user_fields):
+    def insert_account(is_pro=False, **user_fields):
         now = datetime.now(UTC)
         user_fields.setdefault("email", f"{uuid4().hex}@example.com")
         user_fields.setdefault("pro_expires_at", now + timedelta(days=30) if is_pro else None)
@@ -133,7 +133,7 @@ def create_account(database, settings):
         database.commit()
         return Account(user, encode_token(settings, auth_token))
 
-    return create
+    return insert_account
 
 
 @pytest.fixture

@@ -18,7 +18,7 @@ USER_TEXT = uuid4().hex
 def capture_logs(capsys, monkeypatch):
     """`capture_logs(action)` returns what `action` logs with the production configuration."""
 
-    def capture(action):
+    def capture_action_logs(action):
         with monkeypatch.context() as patch:
             patch.setattr(logging.root, "handlers", [])
             configure_logging()
@@ -26,7 +26,7 @@ def capture_logs(capsys, monkeypatch):
         output = capsys.readouterr()
         return output.out + output.err
 
-    return capture
+    return capture_action_logs
 
 
 @pytest.fixture

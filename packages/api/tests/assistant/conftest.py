@@ -45,8 +45,8 @@ def streaming_client(app, start_server):
 
 @pytest.fixture
 def count_free_turns(engine):
-    def count():
+    def get_free_turn_count():
         with engine.connect() as connection:
             return connection.scalar(select(func.sum(Installation.free_turn_count))) or 0
 
-    return count
+    return get_free_turn_count

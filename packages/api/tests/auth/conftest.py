@@ -16,11 +16,11 @@ def inbox(settings):
 
 @pytest.fixture
 def request_code(client, inbox):
-    def request(email=EMAIL):
+    def request_sign_in_code(email=EMAIL):
         assert client.post("/auth/code", json={"email": email}).status_code == 204
         return inbox.latest_messages[email.strip().lower()].code
 
-    return request
+    return request_sign_in_code
 
 
 @pytest.fixture

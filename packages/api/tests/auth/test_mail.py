@@ -35,12 +35,12 @@ def trusted_authority(monkeypatch):
 
 @pytest.fixture
 def send_code(client, settings):
-    def send(url_prefix="smtp://", handler=None, **smtp_options):
+    def send_through_server(url_prefix="smtp://", handler=None, **smtp_options):
         with serve_smtp(handler or Inbox(), **smtp_options) as port:
             settings.smtp_url = f"{url_prefix}127.0.0.1:{port}"
             return client.post("/auth/code", json={"email": EMAIL})
 
-    return send
+    return send_through_server
 
 
 @pytest.fixture

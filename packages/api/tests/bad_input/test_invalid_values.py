@@ -88,11 +88,11 @@ def generate_variants(document, replacement):
 
 @pytest.fixture
 def send_body(client, headers):
-    def send(route, body):
+    def send_request(route, body):
         json_headers = {"Content-Type": "application/json", **headers}
         return client.request(*route.split(), content=json.dumps(body), headers=json_headers)
 
-    return send
+    return send_request
 
 
 @pytest.mark.parametrize("route", VALID_BODIES, ids=lambda route: route.replace(SESSION_ID, "id"))

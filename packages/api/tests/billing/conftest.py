@@ -111,26 +111,26 @@ def store_verifiers(store_environment, apple):
 
 @pytest.fixture
 def send_purchase(client, account):
-    def send(store, token, owner=account):
+    def post_purchase(store, token, owner=account):
         body = {"store": store.name, "purchaseToken": token}
         return client.post("/billing/purchases", json=body, headers=owner.headers)
 
-    return send
+    return post_purchase
 
 
 @pytest.fixture
 def send_notification(client):
-    def send(store, notification):
+    def post_notification(store, notification):
         return client.post(f"/billing/notifications/{store.name}", **notification)
 
-    return send
+    return post_notification
 
 
 @pytest.fixture
 def get_user(database, account):
-    def get(owner=account):
+    def reload_user(owner=account):
         database.refresh(owner.user)
         database.commit()
         return owner.user
 
-    return get
+    return reload_user

@@ -17,13 +17,13 @@ def run_job(session_factory, store_verifiers):
 
 
 @pytest.fixture
-def subscribe(store, send_purchase):
-    def create_subscription(expires_at):
+def create_subscription(store, send_purchase):
+    def buy_subscription(expires_at):
         token = store.create_purchase(expires_at)
         send_purchase(store, token)
         return token
 
-    return create_subscription
+    return buy_subscription
 
 
 @pytest.fixture
@@ -35,17 +35,17 @@ def set_checked_at(database):
     return set_date
 
 
-async def test_renewal_near_expiry_extends_pro(store, subscribe, run_job, get_user):
+async def test_renewal_near_expiry_extends_pro(store, create_subscription, run_job, get_user):
     expires_at = get_date(30)
-    store.renew_purchase(subscribe(get_date(0.5)), expires_at)
+    store.renew_purchase(create_subscription(get_date(0.5)), expires_at)
 
     await run_job()
 
     assert get_user().pro_expires_at == expires_at
 
 
-async def test_recently_checked_purchase_is_skipped(store, subscribe, run_job, get_user):
-    store.refund_purchase(subscribe(get_date(20)))
+async def test_recently_checked_purchase_is_skipped(store, create_subscription, run_job, get_user):
+    store.refund_purchase(create_subscription(get_date(20)))
 
     await run_job()
 
@@ -53,9 +53,9 @@ async def test_recently_checked_purchase_is_skipped(store, subscribe, run_job, g
 
 
 async def test_missed_refund_is_found_after_a_day(
-    store, subscribe, set_checked_at, run_job, get_user
+    store, create_subscription, set_checked_at, run_job, get_user
 ):
-    store.refund_purchase(subscribe(get_date(20)))
+    store.refund_purchase(create_subscription(get_date(20)))
     set_checked_at(get_date(-1.1))
 
     await run_job()
@@ -63,9 +63,11 @@ async def test_missed_refund_is_found_after_a_day(
     assert not get_user().pro_active
 
 
-async def test_outage_keeps_the_paid_period(store, subscribe, set_checked_at, run_job, get_user):
+async def test_outage_keeps_the_paid_period(
+    store, create_subscription, set_checked_at, run_job, get_user
+):
     expires_at = get_date(20)
-    subscribe(expires_at)
+    create_subscription(expires_at)
     set_checked_at(get_date(-2))
     store.error_status = 500
 
@@ -74,9 +76,9 @@ async def test_outage_keeps_the_paid_period(store, subscribe, set_checked_at, ru
     assert get_user().pro_expires_at == expires_at
 
 
-async def test_outage_at_renewal_extends_access_once(store, subscribe, run_job, get_user):
+async def test_outage_at_renewal_extends_access_once(store, create_subscription, run_job, get_user):
     expires_at = get_date(-0.1)
-    subscribe(expires_at)
+    create_subscription(expires_at)
     store.error_status = 500
 
     await run_job()
@@ -85,8 +87,10 @@ async def test_outage_at_renewal_extends_access_once(store, subscribe, run_job, 
     assert get_user().pro_expires_at == expires_at + UNCONFIRMED_RENEWAL_PERIOD
 
 
-async def test_extension_ends_when_the_store_reports_expiry(store, subscribe, run_job, get_user):
-    token = subscribe(get_date(-0.1))
+async def test_extension_ends_when_the_store_reports_expiry(
+    store, create_subscription, run_job, get_user
+):
+    token = create_subscription(get_date(-0.1))
     store.error_status = 500
     await run_job()
     store.error_status = None
@@ -97,9 +101,11 @@ async def test_extension_ends_when_the_store_reports_expiry(store, subscribe, ru
     assert not get_user().pro_active
 
 
-async def test_outage_does_not_extend_a_cancelled_purchase(store, subscribe, run_job, get_user):
+async def test_outage_does_not_extend_a_cancelled_purchase(
+    store, create_subscription, run_job, get_user
+):
     expires_at = get_date(0.5)
-    store.cancel_renewal(subscribe(expires_at))
+    store.cancel_renewal(create_subscription(expires_at))
     await run_job()
     store.error_status = 500
 
@@ -124,9 +130,9 @@ async def test_outage_of_one_store_does_not_stop_the_other(
 
 
 async def test_purchase_unknown_to_the_store_is_fetched_once_a_day(
-    store, store_verifiers, subscribe, set_checked_at, run_job, monkeypatch
+    store, store_verifiers, create_subscription, set_checked_at, run_job, monkeypatch
 ):
-    subscribe(get_date(20))
+    create_subscription(get_date(20))
     set_checked_at(get_date(-2))
     fetch_status = Mock(side_effect=InvalidPurchaseError)
     monkeypatch.setattr(store_verifiers[store.name], "fetch_status", fetch_status)

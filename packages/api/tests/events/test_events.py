@@ -36,13 +36,13 @@ def open_socket(settings, start_server):
 
 @pytest.fixture
 def subscribe_device(open_socket):
-    def subscribe(device):
+    def subscribe_socket(device):
         socket = open_socket()
         socket.send(json.dumps({"token": device.token, "installationId": device.installation_id}))
         assert receive_event_type(socket) == "ready"
         return socket
 
-    return subscribe
+    return subscribe_socket
 
 
 @pytest.fixture
@@ -52,11 +52,11 @@ def device(client, account):
 
 @pytest.fixture
 def publish_subscription_event(session_factory, account):
-    async def publish():
+    async def publish_test_event():
         async with session_factory.begin() as database:
             await publish_event(database, account.user.id, "subscription")
 
-    return publish
+    return publish_test_event
 
 
 @pytest.mark.parametrize("is_deletion", [False, True], ids=["put", "delete"])

@@ -8,7 +8,7 @@ from tests.logbook.devices import build_session
 
 @pytest.fixture
 def count_queries(app, client):
-    def count(action):
+    def count_action_statements(action):
         statements = []
         engine = app.state.session_factory.kw["bind"].sync_engine
 
@@ -20,7 +20,7 @@ def count_queries(app, client):
         event.remove(engine, "before_cursor_execute", record_statement)
         return len(statements)
 
-    return count
+    return count_action_statements
 
 
 def list_pages(device):

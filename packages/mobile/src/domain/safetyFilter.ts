@@ -54,7 +54,7 @@ function compileFilter(): { rewrites: Rewrite[]; patterns: RegExp[] } {
   };
 }
 
-// Compiled on first use, so that app startup does not pay for it.
+// Compiled on first use, to keep app startup fast.
 let filter: ReturnType<typeof compileFilter> | undefined;
 
 /** Returns whether a question or evidence `text` asks to defeat a protective device. */

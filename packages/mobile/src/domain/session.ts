@@ -41,7 +41,7 @@ export interface NewSession extends UnitDetails {
   title: string;
 }
 
-export function createTitle(text: string): string {
+function createTitle(text: string): string {
   return truncateText(collapseWhitespace(text), LIMITS.TITLE_LENGTH).trimEnd();
 }
 

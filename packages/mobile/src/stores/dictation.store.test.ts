@@ -9,15 +9,15 @@ function createDictation() {
   const { apiClient, services, stores } = createTestDevice({ fetch, services: { recorder } });
   const store = createDictationStore({ apiClient, services, device: stores.device });
 
-  async function recordFor(durationMs: number) {
+  async function recordAudio(durationMs: number) {
     await store.getState().startRecording();
     await jest.advanceTimersByTimeAsync(durationMs);
   }
   async function dictateText() {
-    await recordFor(1000);
+    await recordAudio(1000);
     await store.getState().finishRecording();
   }
-  return { store, recorder, fetch, stores, recordFor, dictateText };
+  return { store, recorder, fetch, stores, recordAudio, dictateText };
 }
 
 function waitForAbort({ signal }: Request): Promise<Response> {
@@ -29,8 +29,8 @@ afterEach(() => jest.clearAllTimers());
 
 describe('a successful dictation', () => {
   it('reports the level and the duration while recording', async () => {
-    const { store, recordFor } = createDictation();
-    await recordFor(1500);
+    const { store, recordAudio } = createDictation();
+    await recordAudio(1500);
     expect(store.getState()).toMatchObject({ phase: 'recording', durationMs: 1500 });
     expect(store.getState().meterLevel).toBeGreaterThan(0);
   });
@@ -47,8 +47,8 @@ describe('a successful dictation', () => {
   });
 
   it('stops and transcribes before the two-minute limit', async () => {
-    const { store, recordFor } = createDictation();
-    await recordFor(125_000);
+    const { store, recordAudio } = createDictation();
+    await recordAudio(125_000);
     expect(store.getState().durationMs).toBeLessThan(120_000);
     expect(store.getState().outcome).toMatchObject({ hasReachedTimeLimit: true });
   });
@@ -81,9 +81,9 @@ describe('a dictation that cannot be used', () => {
   });
 
   it('does not start offline', async () => {
-    const { store, recorder, stores, recordFor } = createDictation();
+    const { store, recorder, stores, recordAudio } = createDictation();
     stores.device.setState({ isOnline: false });
-    await recordFor(0);
+    await recordAudio(0);
     expect(store.getState().outcome).toEqual({ type: 'offline' });
     expect(recorder.state.isRecording).toBe(false);
   });
@@ -113,19 +113,19 @@ describe('a failed upload', () => {
   });
 
   it('keeps the recording after a timeout', async () => {
-    const { store, recorder, fetch, recordFor } = createDictation();
+    const { store, recorder, fetch, recordAudio } = createDictation();
     fetch.mockImplementationOnce(waitForAbort);
-    await recordFor(1000);
+    await recordAudio(1000);
     await Promise.all([store.getState().finishRecording(), jest.advanceTimersByTimeAsync(90_000)]);
     expect(store.getState().outcome).toMatchObject({ error: { code: 'request_timeout' } });
     expect(recorder.state.storedRecordingCount).toBe(1);
   });
 
   it('is not overwritten by a new recording', async () => {
-    const { store, fetch, dictateText, recordFor } = createDictation();
+    const { store, fetch, dictateText, recordAudio } = createDictation();
     fetch.mockRejectedValueOnce(new TypeError('Network request failed'));
     await dictateText();
-    await recordFor(0);
+    await recordAudio(0);
     expect(store.getState()).toMatchObject({ phase: 'idle', outcome: { type: 'uploadFailed' } });
   });
 });
@@ -147,17 +147,17 @@ describe('cancelling', () => {
   });
 
   it('uploads nothing when the recorder is still stopping', async () => {
-    const { store, recorder, fetch, recordFor } = createDictation();
-    await recordFor(1000);
+    const { store, recorder, fetch, recordAudio } = createDictation();
+    await recordAudio(1000);
     await Promise.all([store.getState().finishRecording(), store.getState().cancelDictation()]);
     expect(fetch).not.toHaveBeenCalled();
     expect(recorder.state).toMatchObject(RELEASED_RECORDER);
   });
 
   it('aborts an upload', async () => {
-    const { store, recorder, fetch, recordFor } = createDictation();
+    const { store, recorder, fetch, recordAudio } = createDictation();
     fetch.mockImplementationOnce(waitForAbort);
-    await recordFor(1000);
+    await recordAudio(1000);
     const upload = store.getState().finishRecording();
     await jest.advanceTimersByTimeAsync(0);
     await Promise.all([store.getState().cancelDictation(), upload]);

@@ -36,7 +36,7 @@ const draftsSchema = z.object({
 type Drafts = z.infer<typeof draftsSchema>;
 export type SessionDraft = z.infer<typeof sessionDraftSchema>;
 
-export const EMPTY_SESSION_DRAFT: SessionDraft = {
+const EMPTY_SESSION_DRAFT: SessionDraft = {
   question: '',
   feedbackComment: '',
   evidence: EMPTY_EVIDENCE_DRAFT,

@@ -7,7 +7,7 @@ export type SyncPage = components['schemas']['SyncPage'];
 /** What the server holds for a session ID after a write. */
 export type StoredState = RemoteSession | components['schemas']['SessionTombstone'];
 
-/** A full page or a large session is about 500 kB, which takes most of a minute on a weak connection. */
+/** A full page is about 500 kB, and a long session as much, which takes most of a minute on a weak connection. */
 const TRANSFER_TIMEOUT_MS = 60_000;
 
 export function getSyncPage(

@@ -57,6 +57,21 @@ test('the offer loads when the device comes back online', async () => {
   expect(await screen.findByText('$19.99 a month')).toBeOnTheScreen();
 });
 
+test('a double tap starts one restore', async () => {
+  const restore = jest.spyOn(device.billing, 'restorePurchases');
+  renderPaywall();
+  await screen.findByText('$19.99 a month');
+  const button = screen.getByRole('button', { name: 'Restore purchases' });
+
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await screen.findByText('Nothing to restore');
+  expect(restore).toHaveBeenCalledTimes(1);
+});
+
 test('a double tap starts one purchase', async () => {
   const purchase = jest.spyOn(device.billing, 'purchaseSubscription');
   renderPaywall();

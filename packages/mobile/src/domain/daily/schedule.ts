@@ -5,7 +5,7 @@ import { parseTimeOfDay } from '../timeOfDay';
 import { getDailyItem, getHeading } from './items';
 
 /** Below the limits on pending notifications: 50 on Android and 64 on iOS. */
-export const SCHEDULED_DAY_COUNT = 30;
+const SCHEDULED_DAY_COUNT = 30;
 
 export interface DailyNotification {
   /** The item's date key. */

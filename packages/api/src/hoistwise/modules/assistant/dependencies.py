@@ -100,7 +100,7 @@ async def admit_turn(
     return admission
 
 
-async def settle_admission(
+async def decrement_counts_unless_complete(
     admission: Annotated[Admission, Depends(admit_turn)], session_factory: SessionFactory
 ) -> AsyncIterator[Admission]:
     """Subtract the free turn after the response, however it ends, unless the turn completed."""
@@ -119,4 +119,4 @@ async def settle_admission(
                 logger.exception("free_turn_decrement_failed")
 
 
-AdmittedTurn = Annotated[Admission, Depends(settle_admission)]
+AdmittedTurn = Annotated[Admission, Depends(decrement_counts_unless_complete)]
