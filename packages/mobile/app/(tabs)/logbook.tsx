@@ -31,7 +31,8 @@ export default function LogbookScreen(): ReactElement {
 const styles = StyleSheet.create({
   floatingButton: {
     position: 'absolute',
-    right: spacing.lg,
+    // Centered, because a swiped row shows Delete at the right edge.
+    alignSelf: 'center',
     bottom: spacing.lg,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xl,

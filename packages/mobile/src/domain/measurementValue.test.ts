@@ -30,7 +30,7 @@ test.each([
 
 test.each([
   ['', 'Enter the value'],
-  ['1,200', 'could mean 1200 or 1.200'],
+  ['1,200', 'could mean 1200 or 1.2. Type'],
   ['OL', 'open circuit'],
   ['3/0', 'can’t have 0'],
   ['48 V', 'isn’t a number'],

@@ -25,7 +25,7 @@ function normalizeInput(text: string): string {
 
 function parseMagnitude(text: string): ParsedValue {
   if (AMBIGUOUS_COMMA.test(text)) {
-    const [asInteger, asDecimal] = [text.replace(',', ''), text.replace(',', '.')];
+    const [asInteger, asDecimal] = [text.replace(',', ''), Number(text.replace(',', '.'))];
     return { error: `“${text}” could mean ${asInteger} or ${asDecimal}. Type the one you mean.` };
   }
   if (DECIMAL.test(text)) return { value: Number(text.replace(',', '.')) };
