@@ -1,4 +1,5 @@
-import type { Notifications, ScheduledNotification } from '@/services/notifications';
+import type { DailyNotification } from '@/domain/daily/schedule';
+import type { Notifications } from '@/services/notifications';
 
 export interface FakeNotificationsState {
   hasPermission: boolean;
@@ -6,7 +7,7 @@ export interface FakeNotificationsState {
   shouldGrantPermission: boolean;
   permissionRequestCount: number;
   systemSettingsOpenCount: number;
-  scheduled: ScheduledNotification[];
+  scheduled: DailyNotification[];
 }
 
 export interface FakeNotifications extends Notifications {
@@ -23,7 +24,7 @@ declare global {
 const PERMISSION_STORAGE_KEY = 'fakeNotifications.hasPermission';
 const POLL_INTERVAL_MS = 1000;
 
-function showBanner({ title, body }: ScheduledNotification, onPress: () => void): void {
+function showBanner({ title, body }: DailyNotification, onPress: () => void): void {
   const banner = document.createElement('button');
   banner.setAttribute('aria-label', `Notification: ${title}. ${body}`);
   banner.style.cssText = `position:fixed;top:8px;left:8px;right:8px;z-index:9999;padding:14px 16px;

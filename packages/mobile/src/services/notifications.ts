@@ -11,13 +11,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
-export interface ScheduledNotification {
-  id: string;
-  title: string;
-  body: string;
-  /** Delivery time in epoch milliseconds. */
-  timestamp: number;
-}
+import type { DailyNotification } from '@/domain/daily/schedule';
 
 export interface Notifications {
   /** Never prompts. Android does not distinguish "not requested yet" from "denied". */
@@ -26,7 +20,7 @@ export interface Notifications {
   requestPermission(): Promise<boolean>;
   openSystemSettings(): Promise<void>;
   /** Replaces every pending notification. Delivered notifications are not removed. */
-  replaceSchedule(notifications: ScheduledNotification[]): Promise<void>;
+  replaceSchedule(notifications: DailyNotification[]): Promise<void>;
   /** Also receives the press that launched the app, possibly twice. Returns unsubscribe. */
   subscribeToPress(listener: (notificationId: string) => void): () => void;
 }
@@ -48,7 +42,7 @@ async function getAlarmType(): Promise<AlarmType> {
 }
 
 async function scheduleNotification(
-  { id, title, body, timestamp }: ScheduledNotification,
+  { id, title, body, timestamp }: DailyNotification,
   alarmType: AlarmType,
 ): Promise<void> {
   // Notifee throws on a past timestamp, and this one may have passed since it was computed.
@@ -71,7 +65,7 @@ async function scheduleNotification(
   );
 }
 
-async function replaceSchedule(notifications: ScheduledNotification[]): Promise<void> {
+async function replaceSchedule(notifications: DailyNotification[]): Promise<void> {
   // Reusing an ID replaces that notification, so an interrupted call never empties the schedule.
   const currentIds = new Set(notifications.map(({ id }) => id));
   const staleIds = (await notifee.getTriggerNotificationIds()).filter((id) => !currentIds.has(id));

@@ -12,6 +12,7 @@ export interface DailyNotification {
   id: string;
   title: string;
   body: string;
+  /** Delivery time in epoch milliseconds. */
   timestamp: number;
 }
 
